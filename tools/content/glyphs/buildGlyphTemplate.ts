@@ -10,6 +10,8 @@ const SAMPLE_SPACING = 2.5;
 
 /** The fraction of the canvas that the longer side of a glyph fills. */
 const CANVAS_FILL = 0.78;
+/** Canvas fractions per design unit. It keeps a short letter smaller than its capital. */
+const MAX_SCALE = 0.01;
 
 /** Samples `svgPath` at equal arc lengths. A path of length 0 gives one point. */
 function sampleStroke(svgPath: string): Point[] {
@@ -32,15 +34,21 @@ function measureRange(values: number[]): {center: number; size: number} {
   return {center: (minimum + maximum) / 2, size: maximum - minimum};
 }
 
-/** Scales and centres the strokes of `source`, with its ruled lines, on the canvas. */
+/**
+ * Scales and centres the strokes of `source` on the canvas. The top line of a
+ * letter without an ascender can fall above the canvas, at a negative y.
+ */
 export function buildGlyphTemplate(source: GlyphSource): GlyphTemplate {
   const strokes = source.svgPaths.map(svgPath =>
     sampleStroke(svgPath).map(point => slantPoint(point, source.slantDegrees)),
   );
   const points = strokes.flat();
   const xRange = measureRange(points.map(({x}) => x));
-  const yRange = measureRange([TOP_LINE, BASELINE, ...points.map(({y}) => y)]);
-  const scale = CANVAS_FILL / Math.max(xRange.size, yRange.size);
+  const yRange = measureRange(points.map(({y}) => y));
+  const scale = Math.min(
+    CANVAS_FILL / Math.max(xRange.size, yRange.size),
+    MAX_SCALE,
+  );
   const convertToFraction = (value: number, center: number): number =>
     Number((0.5 + (value - center) * scale).toFixed(3));
 
