@@ -16,3 +16,21 @@ export const profileSchema = v.object({
   createdAt: v.string(),
 });
 export type Profile = v.InferOutput<typeof profileSchema>;
+
+/** The fields that the profile editor sets. */
+export type ProfileDraft = Pick<
+  Profile,
+  'name' | 'grade' | 'avatarColor' | 'narratorOn'
+>;
+
+/** The fields that the Parent Area switches. */
+export type ProfileOptions = Pick<
+  Profile,
+  'allGrades' | 'allLessonsOpen' | 'religionHidden'
+>;
+
+export const DEFAULT_PROFILE_OPTIONS: ProfileOptions = {
+  allGrades: false,
+  allLessonsOpen: false,
+  religionHidden: false,
+};
