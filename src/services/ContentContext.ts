@@ -1,0 +1,9 @@
+import type {ContentRepository, SharedContent} from './contentRepository';
+import {createRequiredContext} from './createRequiredContext';
+
+export interface Content extends SharedContent {
+  repository: ContentRepository;
+}
+
+export const [ContentContext, useContent] =
+  createRequiredContext<Content>('ContentContext');
