@@ -54,6 +54,11 @@ export interface VolumeSource {
   getVolume(): Promise<number>;
 }
 
+export interface ScreenReaderSource {
+  /** Reports whether a screen reader is on, soon and after each change. Returns the unsubscribe function. */
+  subscribe(listener: (isEnabled: boolean) => void): () => void;
+}
+
 export interface Clock {
   getCurrentTime(): Date;
 }
@@ -70,6 +75,7 @@ export interface Services {
   soundEffectPlayer: SoundEffectPlayer;
   speechEngine: SpeechEngine;
   volumeSource: VolumeSource;
+  screenReaderSource: ScreenReaderSource;
   clock: Clock;
   randomSource: RandomSource;
 }
