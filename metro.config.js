@@ -1,11 +1,27 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** These hold tens of thousands of files, none of them a JavaScript module. */
+const EXCLUDED_DIRECTORIES = [
+  'assets/audio',
+  'assets/pack',
+  'build',
+  'content',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const escapedPath = path
+    .join(__dirname, directory)
+    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(`^${escapedPath}(?:[\\\\/]|$)`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern).concat(
+      defaultConfig.resolver.blockList,
+    ),
+  },
+});
