@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_portrait_only">true</bool>
+</resources>

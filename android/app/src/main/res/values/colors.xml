@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_background">#F8F9FA</color>
+</resources>
