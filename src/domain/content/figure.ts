@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {createIntegerSchema} from '../integerSchema';
+import {COUNTY_NAMES} from './counties';
 import {glyphTemplateSchema} from './glyph';
 import {createListSchema} from './listSchema';
 
@@ -141,7 +142,7 @@ const numberFigureSchemas = [
   }),
   v.strictObject({
     kind: v.literal('columnOperation'),
-    operands: v.tuple([v.number(), v.number()]),
+    operands: v.tuple([createIntegerSchema(0), createIntegerSchema(0)]),
     operator: v.picklist(['+', '-', '×']),
     showResult: v.optional(v.boolean()),
   }),
@@ -150,7 +151,7 @@ const numberFigureSchemas = [
     rows: createListSchema(
       v.strictObject({
         label: v.optional(labelSchema),
-        parts: createListSchema(v.number(), 1, 8),
+        parts: createListSchema(v.pipe(v.number(), v.gtValue(0)), 1, 8),
         partLabels: v.optional(v.array(labelSchema)),
       }),
       1,
@@ -166,7 +167,7 @@ const numberFigureSchemas = [
     kind: v.literal('chart'),
     style: v.optional(v.picklist(['bar', 'line']), 'bar'),
     labels: createListSchema(labelSchema, 2, 5),
-    values: createListSchema(v.number(), 2, 5),
+    values: createListSchema(v.pipe(v.number(), v.minValue(0)), 2, 5),
   }),
 ] as const;
 
@@ -325,7 +326,10 @@ const subjectFigureSchemas = [
     ),
     hideLabels: v.optional(v.boolean()),
   }),
-  v.strictObject({kind: v.literal('countyMap'), counties: v.array(v.string())}),
+  v.strictObject({
+    kind: v.literal('countyMap'),
+    counties: v.array(v.picklist(COUNTY_NAMES)),
+  }),
   v.strictObject({
     kind: v.literal('timeline'),
     events: createListSchema(

@@ -1,0 +1,40 @@
+/** Advance widths of the lesson font in em, rounded up per character class. */
+const CHARACTER_WIDTHS: [RegExp, number][] = [
+  [/[\siîjl.,:;!'|]/, 0.32],
+  [/[frtțIÎ()-]/, 0.46],
+  [/[mwMW%]/, 0.9],
+  [/[A-ZĂÂȘȚ]/, 0.72],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.6;
+
+/** SVG text cannot be measured before it is drawn, so layouts use this estimate. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return [...text].reduce((width, character) => {
+    const entry = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+    return width + (entry?.[1] ?? DEFAULT_CHARACTER_WIDTH) * fontSize;
+  }, 0);
+}
+
+export function estimateMaxTextWidth(
+  texts: string[],
+  fontSize: number,
+): number {
+  return Math.max(0, ...texts.map(text => estimateTextWidth(text, fontSize)));
+}
+
+/** Breaks `text` at spaces. A word above `maxLineLength` gets a line of its own. */
+export function wrapText(text: string, maxLineLength: number): string[] {
+  const lines: string[] = [];
+  for (const word of text.split(' ')) {
+    const lastIndex = lines.length - 1;
+    if (
+      lastIndex >= 0 &&
+      lines[lastIndex].length + word.length < maxLineLength
+    ) {
+      lines[lastIndex] += ` ${word}`;
+    } else {
+      lines.push(word);
+    }
+  }
+  return lines;
+}
