@@ -10,7 +10,7 @@ const MIN_COVERED_RATIO = 0.8;
 /** The share of the drawn length that must lie on the template. */
 const MIN_ON_TEMPLATE_RATIO = 0.8;
 /** The longest accepted drawing, as a multiple of the template's length. */
-const MAX_LENGTH_RATIO = 2.5;
+const MAX_LENGTH_RATIO = 2;
 
 function isWithinTolerance(first: Point, second: Point): boolean {
   return measureDistance(first, second) <= DISTANCE_TOLERANCE;
