@@ -7,6 +7,9 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 
+/** A Hermes global that React Native's typings omit. */
+declare function atob(base64: string): string;
+
 // Both native projects bundle the subdirectories of assets/ under their own
 // names. Every `path` here is relative to assets/, such as "pack/catalog.json".
 
@@ -24,10 +27,20 @@ function getIosUrl(path: string): string {
   return `file://${segments.map(encodeURIComponent).join('/')}`;
 }
 
-export function readBundledText(path: string): Promise<string> {
-  return isAndroid()
-    ? readFileAssets(path, 'utf8')
-    : readFile(getIosPath(path), 'utf8');
+/**
+ * Hermes implements these three functions natively. The 'utf8' option of
+ * react-native-fs loops over the bytes in JavaScript, which is far slower
+ * without a JIT compiler.
+ */
+function decodeBase64Utf8(base64: string): string {
+  return decodeURIComponent(escape(atob(base64)));
+}
+
+export async function readBundledText(path: string): Promise<string> {
+  const base64 = await (isAndroid()
+    ? readFileAssets(path, 'base64')
+    : readFile(getIosPath(path), 'base64'));
+  return decodeBase64Utf8(base64);
 }
 
 export function hasBundledFile(path: string): Promise<boolean> {

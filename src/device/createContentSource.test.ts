@@ -29,11 +29,14 @@ describe.each([
     beforeEach(() => jest.replaceProperty(Platform, 'OS', platform));
 
     it('reads a pack file from the app bundle as UTF-8', async () => {
-      jest.mocked(readNativeFile).mockResolvedValue('Țopi');
+      const text = '„Țopi” învață: ă â î ș ț, 50% + ½ %41 \u{1F955}\n';
+      jest
+        .mocked(readNativeFile)
+        .mockResolvedValue(Buffer.from(text).toString('base64'));
       await expect(
         createContentSource().readPackFile('catalog.json'),
-      ).resolves.toBe('Țopi');
-      expect(readNativeFile).toHaveBeenCalledWith(expectedPath, 'utf8');
+      ).resolves.toBe(text);
+      expect(readNativeFile).toHaveBeenCalledWith(expectedPath, 'base64');
     });
 
     it('addresses an image inside the app bundle', () => {
