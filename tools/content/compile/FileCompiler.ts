@@ -4,13 +4,13 @@ import type {
   SpokenSegment,
   SpokenText,
 } from '../../../src/domain/content/narration';
-import {compileSpeech} from '../../narration/compileSpeech';
+import {compileSpeech, type Tone} from '../../narration/compileSpeech';
+import {parseMarks} from '../../narration/normalizer/marks';
 import {describeFigure} from '../describeFigure';
 import {suggestPictureNames, type PictureLibrary} from '../pictures';
 import type {KeyPath, ReportProblem} from '../problem';
+import {joinSpans} from '../source/displayText';
 import type {ImageSource} from '../source/itemSchema';
-
-export type Tone = 'neutral' | 'bright';
 
 export interface CompiledLine extends SpokenText {
   spokenSegments: SpokenSegment[];
@@ -48,6 +48,12 @@ export class FileCompiler {
   ): SpokenText {
     try {
       const line = {...compileSpeech(source, tone), tone};
+      if (line.spokenSegments.length === 0) {
+        this.report(
+          keyPath,
+          `"${source}" has no spoken word; write <say:shown|spoken>`,
+        );
+      }
       this.lines.set(line.audioId, line);
       return {text: line.text, audioId: line.audioId};
     } catch (error) {
@@ -56,10 +62,10 @@ export class FileCompiler {
     }
   }
 
-  /** Returns the displayed form of a text that has no clip. */
+  /** Returns the displayed form of a text, which need not be speakable. */
   compileLabel(source: string, keyPath: KeyPath): string {
     try {
-      return compileSpeech(source).text;
+      return joinSpans(parseMarks(source));
     } catch (error) {
       this.report(keyPath, (error as Error).message);
       return source;

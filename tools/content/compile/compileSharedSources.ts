@@ -27,6 +27,7 @@ const BRIGHT_EVENTS: PhraseEvent[] = [
 ];
 
 interface CompiledFile<Content> extends FileAssets {
+  filePath: string;
   content: Content;
 }
 
@@ -54,7 +55,8 @@ export function compileSharedSources(
     compile: (source: Source, compiler: FileCompiler) => Content,
   ): CompiledFile<Content> {
     const compiler = new FileCompiler(pictures, createReporter(file, problems));
-    return {content: compile(file.source, compiler), ...compiler.getAssets()};
+    const content = compile(file.source, compiler);
+    return {filePath: file.filePath, content, ...compiler.getAssets()};
   }
 
   const subjects = compileFile(sources.subjects, (source, compiler) =>

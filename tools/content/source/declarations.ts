@@ -5,6 +5,8 @@ import type {UnitSourceFile} from './readUnit';
 /** A name that must be unique in the course, and where it is declared. */
 export interface Declaration {
   name: string;
+  /** What is compared, when `name` does not identify the declaration. */
+  key?: string;
   filePath: string;
   line: number;
 }
@@ -22,15 +24,15 @@ export function listDeclarations(unit: UnitSourceFile): Declaration[] {
   ];
 }
 
-/** Reports every declaration whose name an earlier one has. */
+/** Reports every declaration whose key an earlier one has. */
 export function findDuplicates(declarations: Declaration[]): Problem[] {
-  const firstByName = new Map<string, Declaration>();
+  const firstByKey = new Map<string, Declaration>();
   const problems: Problem[] = [];
   for (const declaration of declarations) {
-    const {name, filePath, line} = declaration;
-    const first = firstByName.get(name);
+    const {name, key = name, filePath, line} = declaration;
+    const first = firstByKey.get(key);
     if (first === undefined) {
-      firstByName.set(name, declaration);
+      firstByKey.set(key, declaration);
     } else {
       const origin = `${path.relative('.', first.filePath)}:${first.line}`;
       problems.push({

@@ -7,3 +7,8 @@ export function readTextFile(filePath: string): string {
     .replaceAll('\r\n', '\n')
     .normalize('NFC');
 }
+
+/** Reads whitespace-separated words; `#` starts a comment. */
+export function readWordList(filePath: string): string[] {
+  return readTextFile(filePath).replace(/#.*/g, '').match(/\S+/g) ?? [];
+}

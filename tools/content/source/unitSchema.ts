@@ -99,6 +99,10 @@ const exerciseSchema = v.variant('type', [
   }),
 ]);
 export type ExerciseSource = v.InferOutput<typeof exerciseSchema>;
+export type ExerciseSourceOf<Type extends ExerciseSource['type']> = Extract<
+  ExerciseSource,
+  {type: Type}
+>;
 
 const lessonSchema = v.strictObject({
   id: v.pipe(
