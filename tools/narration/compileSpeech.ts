@@ -3,7 +3,7 @@ import {
   splitDisplayedWords,
   type SpokenSegment,
 } from '../../src/domain/content/narration';
-import {parseMarks} from './normalizer/marks';
+import {joinDisplayText, parseMarks} from './normalizer/marks';
 import {readSpans} from './normalizer/readSpans';
 import type {SpokenWord} from './normalizer/spokenWords';
 
@@ -29,7 +29,7 @@ export function compileSpeech(
   tone: Tone = 'neutral',
 ): CompiledSpeech {
   const spans = parseMarks(source);
-  const text = spans.map(span => span.displayText).join('');
+  const text = joinDisplayText(spans);
   const spokenSegments = groupIntoSegments(readSpans(spans), text);
   return {text, audioId: computeAudioId(spokenSegments, tone), spokenSegments};
 }

@@ -25,6 +25,10 @@ export function parseMarks(source: string): Span[] {
     .map(span => ({...span, displayText: bindNumberSpaces(span.displayText)}));
 }
 
+export function joinDisplayText(spans: Span[]): string {
+  return spans.map(span => span.displayText).join('');
+}
+
 function parsePlain(text: string): Span {
   const markStart = MARK_START_PATTERN.exec(text);
   if (markStart) {

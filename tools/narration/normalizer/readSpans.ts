@@ -1,18 +1,100 @@
-import type {Span} from './marks';
-import type {SpokenWord} from './spokenWords';
+import {spellLetterNames, spellSound} from './letters';
+import {joinDisplayText, type Span} from './marks';
+import {findLoneSymbolName} from './readSymbol';
+import {readToken} from './readToken';
+import {SpeechTextError} from './speechTextError';
+import {assembleWords, splitReading, type SpokenWord} from './spokenWords';
+import {linkTokens, tokenize, type Token} from './tokens';
+import {bindNumberSpaces} from './units';
 
+const WORD_SPELLERS = {
+  sound: spellSound,
+  letter: spellLetterNames,
+  syllables: spellSyllables,
+};
+
+/** Returns the words spoken for the spans of one text. */
 export function readSpans(spans: Span[]): SpokenWord[] {
-  const words: SpokenWord[] = [];
-  let offset = 0;
-  for (const span of spans) {
-    const language = span.kind === 'en' ? 'en' : 'ro';
-    for (const match of span.displayText.matchAll(
-      /[\p{L}\d][\p{L}\d'-]*[.,!?:;…]?|___/gu,
-    )) {
-      const text = match[0] === '___' ? '…' : match[0];
-      words.push({text, language, offset: offset + match.index});
-    }
-    offset += span.displayText.length;
+  const lineText = joinDisplayText(spans);
+  const symbolName = findLoneSymbolName(lineText);
+  if (symbolName !== undefined && spans.every(({kind}) => kind === 'plain')) {
+    return assembleWords([{text: symbolName, language: 'ro', offset: 0}]);
   }
-  return words;
+  const tokens: Token[] = [];
+  let startOffset = 0;
+  for (const span of spans) {
+    const endOffset = startOffset + span.displayText.length;
+    const spanTokens = tokenize(lineText, startOffset, endOffset);
+    if (span.kind === 'say' && spanTokens.length === 0) {
+      // The mark shows only quotation marks, and its reading needs a token.
+      spanTokens.push({
+        kind: 'symbol',
+        text: span.displayText,
+        lineText,
+        offset: startOffset,
+        language: 'ro',
+      });
+    }
+    tokens.push(...applyMark(span, spanTokens));
+    startOffset = endOffset;
+  }
+  linkTokens(tokens);
+  return assembleWords(
+    tokens.map(token => ({
+      text: readToken(token),
+      language: token.language,
+      offset: token.offset,
+    })),
+  );
+}
+
+function applyMark(span: Span, tokens: Token[]): Token[] {
+  switch (span.kind) {
+    case 'plain':
+      return tokens;
+    case 'en':
+      return tokens.map(token => ({...token, language: 'en'}));
+    case 'say':
+      return distributeSpokenText(span.spokenText, tokens);
+    default: {
+      const spellWord = WORD_SPELLERS[span.kind];
+      if (/\d/.test(span.displayText)) {
+        throw new SpeechTextError(
+          `The mark "<${span.kind}:${span.displayText}>" must not contain digits.`,
+        );
+      }
+      return tokens.map(token =>
+        token.kind === 'word'
+          ? {...token, markedReading: spellWord(token.text)}
+          : token,
+      );
+    }
+  }
+}
+
+function spellSyllables(word: string): string {
+  return word
+    .toLowerCase()
+    .split('-')
+    .map(syllable => `${syllable} ,`)
+    .join(' ');
+}
+
+/** Spreads the reading of `spokenText` evenly over `tokens`, so the highlight advances. */
+function distributeSpokenText(spokenText: string, tokens: Token[]): Token[] {
+  const spokenTokens = tokenize(
+    bindNumberSpaces(spokenText),
+    0,
+    spokenText.length,
+  );
+  linkTokens(spokenTokens);
+  const parts = spokenTokens.map(readToken).flatMap(splitReading);
+  const getStartIndex = (tokenIndex: number): number =>
+    Math.ceil((tokenIndex * parts.length) / tokens.length);
+  return tokens.map((token, index) => ({
+    ...token,
+    markedReading: parts
+      .slice(getStartIndex(index), getStartIndex(index + 1))
+      .join(' '),
+  }));
 }
