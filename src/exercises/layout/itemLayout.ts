@@ -1,0 +1,268 @@
+import {getFigureAspectRatio} from '../../components/figures/drawFigure';
+import type {Illustration, Item} from '../../domain/content/exercise';
+import {
+  EDGE_DEPTH,
+  MINIMUM_ANSWER_SIZE,
+  OUTLINE_WIDTH,
+} from '../../theme/layout';
+import {clampValue, selectBest, type Size} from './geometry';
+import {
+  fitFontSize,
+  getMinimumFontSize,
+  getSingleLineFontSize,
+  LESSON_FONT_SIZE,
+  measureTextHeight,
+  measureTextWidth,
+} from './textMetrics';
+
+/** How the items of one set arrange their illustration and label inside equal tiles. */
+export interface ItemLayout {
+  direction: 'row' | 'column';
+  fontSize: number;
+  illustrationSize: Size;
+  /** The least tile height that holds this arrangement. */
+  minimumTileHeight: number;
+}
+
+export const TILE_PADDING = 4;
+export const ILLUSTRATION_GAP = 6;
+const HORIZONTAL_INSET = 2 * (OUTLINE_WIDTH + TILE_PADDING);
+const VERTICAL_INSET = 2 * OUTLINE_WIDTH + EDGE_DEPTH;
+
+const MINIMUM_ILLUSTRATION_SIZE = 36;
+const MAXIMUM_PICTURE_SIZE = 150;
+/** The share of a tile that an illustration or an enlarged label fills; the rest is margin. */
+const FILL_RATIO = 0.84;
+const CAPTION_FONT_SIZE = 22;
+const WORD_FONT_SIZE = 28;
+const SYMBOL_FONT_SIZE = 44;
+const MAXIMUM_SYMBOL_LENGTH = 3;
+
+export function hasIllustration({imageId, figure}: Illustration): boolean {
+  return imageId !== undefined || figure !== undefined;
+}
+
+export function getAspectRatio({figure}: Illustration): number {
+  return figure === undefined ? 1 : getFigureAspectRatio(figure);
+}
+
+function getLabels(items: readonly Item[]): string[] {
+  return items.flatMap(item => item.label ?? []);
+}
+
+/** Returns the side of a square with the area at which `items` draw their smallest illustration. */
+export function measureIllustrations(
+  items: readonly Item[],
+  {width, height}: Size,
+): number {
+  const sides = items.filter(hasIllustration).map(item => {
+    const aspectRatio = getAspectRatio(item);
+    return Math.min(width, height * aspectRatio) / Math.sqrt(aspectRatio);
+  });
+  return sides.length === 0 ? 0 : Math.round(Math.min(...sides));
+}
+
+function measureLabelsHeight(
+  labels: string[],
+  fontSize: number,
+  width: number,
+): number {
+  return Math.max(
+    0,
+    ...labels.map(label => measureTextHeight(label, fontSize, width)),
+  );
+}
+
+function measureMinimumLabelsHeight(
+  labels: string[],
+  width: number,
+  fontScale: number,
+): number {
+  return measureLabelsHeight(
+    labels,
+    getMinimumFontSize(labels, width, fontScale),
+    width,
+  );
+}
+
+/** Labels are enlarged while they stay on one line; longer ones wrap at a caption's size. */
+function fitLabels(
+  labels: string[],
+  size: Size,
+  maximumSize: number,
+  fontScale: number,
+): number {
+  const singleLineSize = getSingleLineFontSize(labels, size.width * FILL_RATIO);
+  const wrappedSize =
+    singleLineSize < LESSON_FONT_SIZE * FILL_RATIO ? CAPTION_FONT_SIZE : 0;
+  const preferredSize = Math.min(
+    maximumSize,
+    Math.max(singleLineSize, wrappedSize),
+  );
+  const labelSize = {width: size.width, height: size.height * FILL_RATIO};
+  return fitFontSize(labels, labelSize, preferredSize, fontScale);
+}
+
+function limitIllustrationSize(
+  items: readonly Item[],
+  {width, height}: Size,
+): Size {
+  const hasFigure = items.some(item => item.figure !== undefined);
+  return {
+    width,
+    height: hasFigure ? height : Math.min(height, MAXIMUM_PICTURE_SIZE),
+  };
+}
+
+/** For sets in which no item has both a label and an illustration. */
+function createSinglePartLayout(
+  items: readonly Item[],
+  inner: Size,
+  fontScale: number,
+): ItemLayout {
+  const labels = getLabels(items);
+  const areSymbols = labels.every(
+    label => label.length <= MAXIMUM_SYMBOL_LENGTH,
+  );
+  const margin = Math.min(inner.width, inner.height) * (1 - FILL_RATIO);
+  return {
+    direction: 'column',
+    fontSize: fitLabels(
+      labels,
+      inner,
+      areSymbols ? SYMBOL_FONT_SIZE : WORD_FONT_SIZE,
+      fontScale,
+    ),
+    illustrationSize: limitIllustrationSize(items, {
+      width: inner.width - margin,
+      height: inner.height - margin,
+    }),
+    minimumTileHeight:
+      measureMinimumLabelsHeight(labels, inner.width, fontScale) +
+      VERTICAL_INSET,
+  };
+}
+
+function createColumnLayout(
+  items: readonly Item[],
+  inner: Size,
+  fontScale: number,
+): ItemLayout {
+  const labels = getLabels(items);
+  const fontSize = fitLabels(
+    labels,
+    {...inner, height: inner.height / 3},
+    CAPTION_FONT_SIZE,
+    fontScale,
+  );
+  const freeHeight =
+    inner.height - measureLabelsHeight(labels, fontSize, inner.width);
+  return {
+    direction: 'column',
+    fontSize,
+    illustrationSize: limitIllustrationSize(items, {
+      width: inner.width * FILL_RATIO,
+      height: Math.max(0, freeHeight * FILL_RATIO),
+    }),
+    minimumTileHeight:
+      measureMinimumLabelsHeight(labels, inner.width, fontScale) +
+      Math.ceil(MINIMUM_ILLUSTRATION_SIZE / FILL_RATIO) +
+      VERTICAL_INSET,
+  };
+}
+
+function createRowLayout(
+  items: readonly Item[],
+  inner: Size,
+  fontScale: number,
+): ItemLayout {
+  const labels = getLabels(items);
+  const sharedWidth = inner.width - ILLUSTRATION_GAP;
+  const height = inner.height * FILL_RATIO;
+  const singleLineWidth = Math.max(
+    ...labels.map(label =>
+      measureTextWidth(label, LESSON_FONT_SIZE * fontScale),
+    ),
+  );
+  const width = clampValue(
+    Math.floor(sharedWidth - singleLineWidth),
+    MINIMUM_ILLUSTRATION_SIZE,
+    Math.min(
+      height * Math.max(...items.map(getAspectRatio)),
+      sharedWidth * 0.6,
+    ),
+  );
+  const labelSize = {width: sharedWidth - width, height: inner.height};
+  return {
+    direction: 'row',
+    fontSize: fitLabels(labels, labelSize, CAPTION_FONT_SIZE, fontScale),
+    illustrationSize: {width, height},
+    minimumTileHeight:
+      measureMinimumLabelsHeight(labels, labelSize.width, fontScale) +
+      VERTICAL_INSET,
+  };
+}
+
+/** Returns 0 for a layout whose text has the user's size, otherwise the missing dp as a negative number. */
+export function getLegibility(
+  items: readonly Item[],
+  layout: ItemLayout,
+  fontScale: number,
+): number {
+  return getLabels(items).length === 0
+    ? 0
+    : Math.min(0, layout.fontSize - Math.round(LESSON_FONT_SIZE * fontScale));
+}
+
+function createCandidateLayouts(
+  items: readonly Item[],
+  tileSize: Size,
+  fontScale: number,
+): ItemLayout[] {
+  const inner = {
+    width: tileSize.width - HORIZONTAL_INSET,
+    height: tileSize.height - VERTICAL_INSET,
+  };
+  const hasCaptions = items.some(
+    item => item.label !== undefined && hasIllustration(item),
+  );
+  const creators = hasCaptions
+    ? [createColumnLayout, createRowLayout]
+    : [createSinglePartLayout];
+  return creators.map(createLayout => createLayout(items, inner, fontScale));
+}
+
+export function createItemLayout(
+  items: readonly Item[],
+  tileSize: Size,
+  fontScale: number,
+): ItemLayout {
+  return selectBest(
+    createCandidateLayouts(items, tileSize, fontScale),
+    layout => [
+      Math.min(0, tileSize.height - layout.minimumTileHeight),
+      getLegibility(items, layout, fontScale),
+      measureIllustrations(items, layout.illustrationSize),
+    ],
+  );
+}
+
+/** Returns the least height at which tiles of `width` show all of `items` legibly. */
+export function measureTileHeight(
+  items: readonly Item[],
+  width: number,
+  fontScale: number,
+): number {
+  const {minimumTileHeight} = selectBest(
+    createCandidateLayouts(
+      items,
+      {width, height: MINIMUM_ANSWER_SIZE},
+      fontScale,
+    ),
+    layout => [
+      getLegibility(items, layout, fontScale),
+      -layout.minimumTileHeight,
+    ],
+  );
+  return Math.max(MINIMUM_ANSWER_SIZE, minimumTileHeight);
+}

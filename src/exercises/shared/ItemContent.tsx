@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IllustrationView} from '../../components/IllustrationView';
+import {LessonText} from '../../components/LessonText';
+import type {Item} from '../../domain/content/exercise';
+import {
+  hasIllustration,
+  ILLUSTRATION_GAP,
+  type ItemLayout,
+} from '../layout/itemLayout';
+
+interface ItemContentProps {
+  item: Item;
+  layout: ItemLayout;
+  isLabelHidden?: boolean;
+}
+
+/** Returns what a screen reader calls `item`. */
+export function getItemName(item: Item): string {
+  return item.label ?? item.description;
+}
+
+export function isItemSpoken(
+  item: Item,
+  spokenAudioId: string | null,
+): boolean {
+  return item.audioId === spokenAudioId;
+}
+
+/** The illustration and label of an item. The control around it carries its name. */
+export function ItemContent({
+  item,
+  layout,
+  isLabelHidden = false,
+}: ItemContentProps): ReactElement {
+  const isIllustrated = hasIllustration(item);
+  const isRow = layout.direction === 'row' && isIllustrated && !isLabelHidden;
+  return (
+    <View aria-hidden style={isRow ? styles.row : styles.column}>
+      {isIllustrated && (
+        <IllustrationView
+          illustration={item}
+          {...layout.illustrationSize}
+          isDecorative
+        />
+      )}
+      {item.label !== undefined && !isLabelHidden && (
+        <View style={isRow ? styles.rowLabel : styles.columnLabel}>
+          {/* The layout's font size already includes the user's font scale. */}
+          <LessonText
+            text={item.label}
+            fontSize={layout.fontSize}
+            maxFontSizeMultiplier={1}
+            align={isRow ? 'left' : 'center'}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ILLUSTRATION_GAP,
+    pointerEvents: 'none',
+  },
+  column: {alignItems: 'center', pointerEvents: 'none'},
+  rowLabel: {flex: 1},
+  columnLabel: {alignSelf: 'stretch'},
+});
