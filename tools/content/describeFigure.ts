@@ -28,7 +28,7 @@ function describeGroup(
     crossedOut !== undefined &&
       `dintre care ${formatQuantity(
         crossedOut,
-        'desen tăiat',
+        'un desen tăiat',
         'desene tăiate',
       )}`,
   );
@@ -83,7 +83,7 @@ export function describeFigure(
     case 'equalGroups':
       return `${formatQuantity(
         figure.groupCount,
-        'grupă',
+        'o grupă',
         'grupe',
       )}; în fiecare grupă: ${describeGroup(figure, describePicture)}`;
     case 'row':
@@ -142,7 +142,7 @@ export function describeFigure(
     case 'thermometer':
       return `termometru care arată ${formatQuantity(
         figure.degrees,
-        'grad',
+        'un grad',
         'grade',
       )}`;
     case 'shape':
@@ -168,7 +168,7 @@ export function describeFigure(
     case 'line':
       return vocabulary.LINE_NAMES[figure.name];
     case 'angle':
-      return `unghi de ${formatQuantity(figure.degrees, 'grad', 'grade')}`;
+      return `unghi de ${formatQuantity(figure.degrees, 'un grad', 'grade')}`;
     case 'grid':
       return mathematics.describeGrid(figure);
     case 'cubes':

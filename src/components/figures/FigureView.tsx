@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {Figure} from '../../domain/content/figure';
@@ -48,7 +48,10 @@ export function FigureView({
   width,
   height,
 }: FigureViewProps): ReactElement {
-  const drawing = drawFigure(figure, width / height);
+  const drawing = useMemo(
+    () => drawFigure(figure, width / height),
+    [figure, width, height],
+  );
   const scale = Math.min(width / drawing.width, height / drawing.height);
   return (
     <View aria-hidden style={[styles.box, {width, height}]}>

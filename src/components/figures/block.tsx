@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Path} from 'react-native-svg';
+import {createIndexes} from '../../domain/shuffle';
 import type {Drawing} from './drawing';
-import {createRange} from './geometry';
 import {INK, OUTLINE, PAPER} from './palette';
 
 /** The horizontal and vertical offset of one unit of depth, in the oblique projection. */
@@ -40,16 +40,16 @@ export function drawBlock(options: BlockOptions): Drawing {
     offset + frontHeight
   } Z`;
   const gridLines = [
-    ...createRange(length).map(
+    ...createIndexes(length).map(
       index =>
         `M${index * unitSize} ${
           offset + frontHeight
         } V${offset} ${recedingEdge}`,
     ),
-    ...createRange(height).map(
+    ...createIndexes(height).map(
       index => `M0 ${offset + index * unitSize} H${right} ${recedingEdge}`,
     ),
-    ...createRange(depth).map(index => {
+    ...createIndexes(depth).map(index => {
       const shift = index * unitSize * DEPTH_RATIO;
       return `M${shift} ${offset - shift} h${right} v${frontHeight}`;
     }),

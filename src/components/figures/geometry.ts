@@ -1,9 +1,5 @@
 import type {Point} from '../../domain/content/glyph';
 
-export function createRange(count: number): number[] {
-  return Array.from({length: count}, (_, index) => index);
-}
-
 export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

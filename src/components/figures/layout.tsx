@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {G} from 'react-native-svg';
+import {createIndexes} from '../../domain/shuffle';
 import type {Drawing} from './drawing';
-import {createRange, sumValues} from './geometry';
+import {sumValues} from './geometry';
 
 interface Placement {
   drawing: Drawing;
@@ -90,7 +91,7 @@ export function arrangeInGrid(
   gap: number,
   alignment: 'left' | 'center' = 'left',
 ): Drawing {
-  const rows = createRange(Math.ceil(drawings.length / columnCount)).map(
+  const rows = createIndexes(Math.ceil(drawings.length / columnCount)).map(
     index =>
       arrangeInRow(
         drawings.slice(index * columnCount, (index + 1) * columnCount),
@@ -129,7 +130,7 @@ export function arrangeToFit(
   gap: number,
   boxAspectRatio: number,
 ): Drawing {
-  const rowCounts = createRange(Math.max(1, drawings.length)).map(
+  const rowCounts = createIndexes(Math.max(1, drawings.length)).map(
     index => index + 1,
   );
   return selectBestFit(

@@ -1,9 +1,10 @@
-/** Advance widths of the lesson font in em, rounded up per character class. */
+/** Advance widths of the lesson font in em, approximated per character class. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[\siîjl.,:;!'|]/, 0.32],
   [/[frtțIÎ()-]/, 0.46],
-  [/[mwMW%]/, 0.9],
-  [/[A-ZĂÂȘȚ]/, 0.72],
+  [/[mwM%]/, 0.9],
+  [/[W←→↔—…]/, 1.15],
+  [/[A-ZĂÂȘȚ]/, 0.76],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.6;
 

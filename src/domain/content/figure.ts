@@ -1,71 +1,21 @@
 import * as v from 'valibot';
 import {createIntegerSchema} from '../integerSchema';
 import {COUNTY_NAMES} from './counties';
+import {findFigureProblem} from './figureConsistency';
+import {
+  axisSchema,
+  colorSchema,
+  labelSchema,
+  operatorSchema,
+  shapeNameSchema,
+  solidNameSchema,
+  UNKNOWN_MARK,
+  unknownSchema,
+} from './figureFields';
 import {glyphTemplateSchema} from './glyph';
 import {createListSchema} from './listSchema';
 
-/** In a figure, this value stands for the element that the exercise asks for. */
-export const UNKNOWN_MARK = '?';
-
-const colorSchema = v.picklist([
-  'red',
-  'orange',
-  'yellow',
-  'green',
-  'blue',
-  'violet',
-  'pink',
-  'brown',
-  'black',
-  'white',
-  'grey',
-  'lightBlue',
-  'darkBlue',
-  'lightGreen',
-  'darkGreen',
-  'darkRed',
-]);
-export type FigureColor = v.InferOutput<typeof colorSchema>;
-
-const shapeNameSchema = v.picklist([
-  'circle',
-  'semicircle',
-  'oval',
-  'square',
-  'rectangle',
-  'triangle',
-  'rightTriangle',
-  'rhombus',
-  'parallelogram',
-  'trapezoid',
-  'pentagon',
-  'hexagon',
-  'star',
-  'heart',
-]);
-const solidNameSchema = v.picklist([
-  'cube',
-  'cuboid',
-  'sphere',
-  'cylinder',
-  'cone',
-  'pyramid',
-]);
-const axisSchema = v.picklist(['vertical', 'horizontal', 'diagonal']);
-const labelSchema = v.pipe(
-  v.union([v.string(), v.number()]),
-  v.transform(String),
-);
-const unknownSchema = v.literal(UNKNOWN_MARK);
-const operatorSchema = v.picklist([
-  '+',
-  '-',
-  '=',
-  '<',
-  '>',
-  'arrow',
-  UNKNOWN_MARK,
-]);
+export {UNKNOWN_MARK, type FigureColor} from './figureFields';
 
 const groupEntries = {
   image: v.string(),
@@ -340,15 +290,25 @@ const subjectFigureSchemas = [
   }),
 ] as const;
 
-/** A drawn illustration. docs/figures.md describes each kind. */
-export const figureSchema = v.variant('kind', [
+const figureVariantSchema = v.variant('kind', [
   ...pictureFigureSchemas,
   ...numberFigureSchemas,
   ...measureFigureSchemas,
   ...geometryFigureSchemas,
   ...subjectFigureSchemas,
 ]);
-export type Figure = v.InferOutput<typeof figureSchema>;
+
+/** A drawn illustration. docs/figures.md describes each kind. */
+export const figureSchema = v.pipe(
+  figureVariantSchema,
+  v.rawCheck(({dataset, addIssue}) => {
+    const message = dataset.typed && findFigureProblem(dataset.value);
+    if (message) {
+      addIssue({message});
+    }
+  }),
+);
+export type Figure = v.InferOutput<typeof figureVariantSchema>;
 export type FigureOf<Kind extends Figure['kind']> = Extract<
   Figure,
   {kind: Kind}

@@ -36,7 +36,7 @@ export function describeNumberLine(figure: FigureOf<'numberLine'>): string {
       ? 'numărul ascuns de la început'
       : `numărul ascuns aflat la ${formatQuantity(
           stepCount,
-          'pas',
+          'un pas',
           'pași',
         )} de început`;
   };
@@ -56,11 +56,11 @@ export function describeFraction(figure: FigureOf<'fraction'>): string {
   return joinClauses(
     `${FRACTION_WHOLES[shape]} cu ${formatQuantity(
       denominator,
-      'parte',
+      'o parte',
       'părți egale',
     )}`,
     wholeCount > 1 && `de ${wholeCount} ori`,
-    formatQuantity(numerator, 'parte colorată', 'părți colorate'),
+    formatQuantity(numerator, 'o parte colorată', 'părți colorate'),
     showLabel && `fracția ${numerator} supra ${denominator}`,
   );
 }
@@ -93,7 +93,7 @@ export function describeClock({hour, minute}: FigureOf<'clock'>): string {
     minute === 0
       ? `la ${getDialNumeral(hour)}`
       : `între ${getDialNumeral(hour)} și ${getDialNumeral(hour + 1)}`;
-  const extraTicks = formatQuantity(minute % 5, 'liniuță', 'liniuțe');
+  const extraTicks = formatQuantity(minute % 5, 'o liniuță', 'liniuțe');
   const minuteOffset = minute % 5 === 0 ? 'la' : `cu ${extraTicks} după`;
   return joinClauses(
     `ceas cu acul orar ${hourPosition}`,
@@ -104,14 +104,18 @@ export function describeClock({hour, minute}: FigureOf<'clock'>): string {
 export function describeMoney(figure: FigureOf<'money'>): string {
   const {lei = [], bani = [], euro = [], cents = []} = figure;
   return joinClauses(
-    ...lei.map(value => `bancnotă de ${formatQuantity(value, 'leu', 'lei')}`),
-    ...bani.map(value => `monedă de ${formatQuantity(value, 'ban', 'bani')}`),
+    ...lei.map(
+      value => `bancnotă de ${formatQuantity(value, 'un leu', 'lei')}`,
+    ),
+    ...bani.map(
+      value => `monedă de ${formatQuantity(value, 'un ban', 'bani')}`,
+    ),
     ...euro.map(value => {
-      const amount = formatQuantity(value, 'euro', 'euro');
+      const amount = formatQuantity(value, 'un euro', 'euro');
       return `${value < 5 ? 'monedă' : 'bancnotă'} de ${amount}`;
     }),
     ...cents.map(
-      value => `monedă de ${formatQuantity(value, 'cent', 'cenți')}`,
+      value => `monedă de ${formatQuantity(value, 'un cent', 'cenți')}`,
     ),
   );
 }

@@ -3,14 +3,14 @@ import {OPERATOR_NAMES} from './vocabulary';
 
 const pluralRules = new Intl.PluralRules('ro');
 
-/** Returns „1 leu”, „5 lei” or „20 de lei”. */
+/** Returns „un leu”, „5 lei” or „20 de lei”. */
 export function formatQuantity(
   count: number,
-  singular: string,
+  singularPhrase: string,
   plural: string,
 ): string {
   if (count === 1) {
-    return `1 ${singular}`;
+    return singularPhrase;
   }
   return pluralRules.select(count) === 'few'
     ? `${count} ${plural}`
@@ -21,7 +21,7 @@ export function formatQuantity(
 export function formatRepetition(name: string, count: number): string {
   return count === 1
     ? `${name}, o dată`
-    : `${name}, de ${formatQuantity(count, 'dată', 'ori')}`;
+    : `${name}, de ${formatQuantity(count, 'o dată', 'ori')}`;
 }
 
 export function describeLabel(label: string): string {

@@ -1,13 +1,9 @@
 import {Circle, Path} from 'react-native-svg';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {
-  createPolylinePath,
-  createRange,
-  formatPoint,
-  getPolarPoint,
-} from '../geometry';
+import {createPolylinePath, formatPoint, getPolarPoint} from '../geometry';
 import {Label} from '../Label';
 import {drawCentered} from '../layout';
 import {INK, OUTLINE, PAPER} from '../palette';
@@ -27,7 +23,7 @@ export function getHandAngles(
 }
 
 function createTickPath(tickCount: number, length: number): string {
-  return createRange(tickCount)
+  return createIndexes(tickCount)
     .map(index =>
       createPolylinePath(
         [DIAL_RADIUS - length, DIAL_RADIUS].map(radius =>
@@ -48,7 +44,7 @@ export function drawClock({hour, minute}: FigureOf<'clock'>): Drawing {
       <Circle r={DIAL_RADIUS} fill={PAPER} />
       <Path d={createTickPath(60, 3)} stroke={INK} strokeWidth={0.8} />
       <Path d={createTickPath(12, 5)} stroke={INK} strokeWidth={2} />
-      {createRange(12).map(index => (
+      {createIndexes(12).map(index => (
         <Label
           key={index}
           text={index + 1}

@@ -1,8 +1,9 @@
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import {UNKNOWN_MARK, type FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {createPolylinePath, createRange, sumValues} from '../geometry';
+import {createPolylinePath, sumValues} from '../geometry';
 import {Label} from '../Label';
 import {getSeriesHue, INK, OUTLINE, PAPER, THIN_OUTLINE} from '../palette';
 import {Arrowhead, QuestionTile} from '../symbols';
@@ -14,7 +15,7 @@ const TABLE_RADIUS = 10;
 
 export function drawTable({rows}: FigureOf<'table'>): Drawing {
   const columnCount = Math.max(...rows.map(row => row.length));
-  const columnWidths = createRange(columnCount).map(column =>
+  const columnWidths = createIndexes(columnCount).map(column =>
     Math.max(
       44,
       estimateMaxTextWidth(
@@ -28,10 +29,10 @@ export function drawTable({rows}: FigureOf<'table'>): Drawing {
   const width = sumValues(columnWidths);
   const height = rows.length * CELL_HEIGHT;
   const rules = [
-    ...createRange(columnCount - 1).map(
+    ...createIndexes(columnCount - 1).map(
       index => `M${getColumnX(index + 1)} 0 v${height}`,
     ),
-    ...createRange(rows.length - 1).map(
+    ...createIndexes(rows.length - 1).map(
       index => `M0 ${(index + 1) * CELL_HEIGHT} h${width}`,
     ),
   ];
@@ -188,13 +189,12 @@ const EVENT_LINE_HEIGHT = 18;
 export function drawTimeline({events}: FigureOf<'timeline'>): Drawing {
   const columnWidth = TIMELINE_WIDTH / events.length;
   const textWidth = columnWidth - 4;
-  const maxLineLength = Math.floor(columnWidth / 7.5);
+  const maxLineLength = Math.floor(columnWidth / 8.5);
   const labelLines = events.map(({label}) =>
     label ? wrapText(label, maxLineLength) : [],
   );
-  const labelSize = Math.min(
-    EVENT_TEXT_SIZE,
-    textWidth / estimateMaxTextWidth(labelLines.flat(), 1),
+  const labelSizes = labelLines.map(lines =>
+    Math.min(EVENT_TEXT_SIZE, textWidth / estimateMaxTextWidth(lines, 1)),
   );
   const lineCount = Math.max(...labelLines.map(lines => lines.length));
   return {
@@ -233,7 +233,7 @@ export function drawTimeline({events}: FigureOf<'timeline'>): Drawing {
                 text={line}
                 x={0}
                 y={TIMELINE_Y + 22 + lineIndex * EVENT_LINE_HEIGHT}
-                size={labelSize}
+                size={labelSizes[index]}
               />
             ))}
           </G>

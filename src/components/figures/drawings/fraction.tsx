@@ -1,8 +1,9 @@
 import {Path} from 'react-native-svg';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {createRange, createSectorPath} from '../geometry';
+import {createSectorPath} from '../geometry';
 import {Label} from '../Label';
 import {arrangeInRow, arrangeToFit, drawCentered} from '../layout';
 import {OUTLINE, PAPER} from '../palette';
@@ -49,7 +50,7 @@ function drawWhole(fraction: Fraction, coloredCount: number): Drawing {
   return drawCentered(
     width,
     height,
-    createRange(fraction.denominator).map(index => (
+    createIndexes(fraction.denominator).map(index => (
       <Path
         key={index}
         d={createPartPath(fraction, index)}
@@ -82,7 +83,7 @@ export function drawFraction(
   const {numerator, denominator, showLabel} = fraction;
   const wholeCount = Math.max(1, Math.ceil(numerator / denominator));
   const wholes = arrangeToFit(
-    createRange(wholeCount).map(index =>
+    createIndexes(wholeCount).map(index =>
       drawWhole(fraction, numerator - index * denominator),
     ),
     12,

@@ -4,8 +4,8 @@ import {
   getColumnLetter,
   GRID_CELL_COLORS,
 } from '../../../domain/content/gridCells';
+import {createIndexes} from '../../../domain/shuffle';
 import type {Drawing} from '../drawing';
-import {createRange} from '../geometry';
 import {Label} from '../Label';
 import {NAMED_COLORS, THIN_OUTLINE} from '../palette';
 import {SymmetryAxis} from '../symbols';
@@ -19,7 +19,7 @@ export function drawGrid({
   axis,
   showCoordinates,
 }: FigureOf<'grid'>): Drawing {
-  const columns = createRange(Math.max(...rows.map(row => row.length)));
+  const columns = createIndexes(Math.max(...rows.map(row => row.length)));
   const width = columns.length * CELL_SIZE;
   const height = rows.length * CELL_SIZE;
   const endMargin = axis ? AXIS_OVERHANG : 0;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {createRange} from '../geometry';
 import {Label} from '../Label';
 import {INK, NAMED_COLORS, OUTLINE, PAPER, THIN_OUTLINE} from '../palette';
 import {estimateMaxTextWidth} from '../textMetrics';
@@ -46,7 +46,7 @@ function Pencil({length}: {length: number}): ReactElement {
 export function drawRuler({length}: FigureOf<'ruler'>): Drawing {
   const lastMark = length > 10 ? 12 : 10;
   const width = lastMark * CENTIMETER + 2 * RULER_MARGIN;
-  const ticks = createRange(2 * lastMark + 1).map(
+  const ticks = createIndexes(2 * lastMark + 1).map(
     index =>
       `M${(index * CENTIMETER) / 2} ${RULER_TOP} v${index % 2 === 0 ? 12 : 6}`,
   );
@@ -67,7 +67,7 @@ export function drawRuler({length}: FigureOf<'ruler'>): Drawing {
         <G transform={`translate(${RULER_MARGIN} 0)`}>
           <Pencil length={length * CENTIMETER} />
           <Path d={ticks.join(' ')} {...THIN_OUTLINE} />
-          {createRange(lastMark + 1).map(mark => (
+          {createIndexes(lastMark + 1).map(mark => (
             <Label
               key={mark}
               text={mark}
@@ -184,7 +184,7 @@ export function drawThermometer({degrees}: FigureOf<'thermometer'>): Drawing {
   const [maximum, tickStep] = degrees > 40 ? [100, 10] : [40, 5];
   const getY = (value: number): number =>
     SCALE_BOTTOM - (value / maximum) * SCALE_HEIGHT;
-  const ticks = createRange(maximum / tickStep + 1).map(
+  const ticks = createIndexes(maximum / tickStep + 1).map(
     index => index * tickStep,
   );
   const isLabeled = (value: number): boolean => value % (2 * tickStep) === 0;

@@ -1,10 +1,10 @@
 import {G, Path} from 'react-native-svg';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
 import {
   createPolylinePath,
-  createRange,
   createSectorPath,
   formatPoint,
   getPolarPoint,
@@ -39,7 +39,7 @@ const LINES: Record<FigureOf<'line'>['name'], LineStyle> = {
   wavy: {path: 'M-55 0 q11 -34 22 0 t22 0 t22 0 t22 0 t22 0'},
   spiral: {
     path: createPolylinePath(
-      createRange(109).map(index =>
+      createIndexes(109).map(index =>
         getPolarPoint(2 + index * 0.42, index * 10),
       ),
     ),

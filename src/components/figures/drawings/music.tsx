@@ -1,10 +1,10 @@
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import {UNKNOWN_MARK, type FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {colors, hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {createRange} from '../geometry';
 import {Label} from '../Label';
-import {arrangeInRow, drawCentered} from '../layout';
+import {addMargin, arrangeInRow, drawCentered} from '../layout';
 import {OUTLINE, THIN_OUTLINE} from '../palette';
 import {drawQuestionTile} from '../symbols';
 import {Note, RHYTHM_SYMBOLS, STAFF_SPACE, TrebleClef} from './musicSymbols';
@@ -34,7 +34,7 @@ export function drawStaff({notes}: FigureOf<'staff'>): Drawing {
     content: (
       <>
         <Path
-          d={createRange(5)
+          d={createIndexes(5)
             .map(index => `M0 ${getLineY(index + 1)} H${width}`)
             .join(' ')}
           {...THIN_OUTLINE}
@@ -150,5 +150,8 @@ function drawSound(sound: FigureOf<'sounds'>['sounds'][number]): Drawing {
 }
 
 export function drawSounds({sounds}: FigureOf<'sounds'>): Drawing {
-  return arrangeInRow(sounds.map(drawSound), SOUND_GAP);
+  return addMargin(
+    arrangeInRow(sounds.map(drawSound), SOUND_GAP),
+    SOUND_GAP / 2,
+  );
 }

@@ -1,31 +1,50 @@
 import type {ReactElement} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing} from '../drawing';
-import {createRange} from '../geometry';
 import {Label} from '../Label';
 import {INK, OUTLINE} from '../palette';
 import {Arrowhead, QuestionTile} from '../symbols';
 import {estimateTextWidth} from '../textMetrics';
 
 const AXIS_LENGTH = 270;
-const MAX_LABEL_SIZE = 19;
-const MIN_LABEL_SIZE = 11;
-const LABEL_GAP = 4;
-const LABEL_Y = 25;
-const QUESTION_SIZE = 23;
+const MAX_LABEL_SIZE = 17;
+const MIN_LABEL_SIZE = 12;
+const LABEL_GAP = 5;
+const LABEL_Y = 23;
+const ROW_HEIGHT = 22;
+const QUESTION_SIZE = 22;
 const JUMP_HEIGHT = 30;
 
-/** Returns the number of ticks from one label to the next. */
-function getLabelInterval(tickSpacing: number, widestLabel: string): number {
-  const requiredSpacing =
-    estimateTextWidth(widestLabel, MIN_LABEL_SIZE) + LABEL_GAP;
-  const minimumInterval = requiredSpacing / tickSpacing;
-  return (
-    [1, 2, 5].find(interval => interval >= minimumInterval) ??
-    Math.ceil(minimumInterval / 10) * 10
-  );
+interface LabelLayout {
+  /** The number of ticks from one label to the next. */
+  interval: number;
+  /** With two rows, consecutive labels alternate between them. */
+  rowCount: number;
+}
+
+/** In order of preference. */
+const LABEL_LAYOUTS: LabelLayout[] = [
+  {interval: 1, rowCount: 1},
+  {interval: 1, rowCount: 2},
+  {interval: 5, rowCount: 1},
+  {interval: 10, rowCount: 1},
+];
+const SPARSEST_LABEL_LAYOUT: LabelLayout = {interval: 10, rowCount: 2};
+
+function selectLabelLayout(
+  tickSpacing: number,
+  widestLabel: string,
+): LabelLayout & {size: number} {
+  const getSize = ({interval, rowCount}: LabelLayout): number =>
+    (tickSpacing * interval * rowCount - LABEL_GAP) /
+    estimateTextWidth(widestLabel, 1);
+  const layout =
+    LABEL_LAYOUTS.find(candidate => getSize(candidate) >= MIN_LABEL_SIZE) ??
+    SPARSEST_LABEL_LAYOUT;
+  return {...layout, size: Math.min(MAX_LABEL_SIZE, getSize(layout))};
 }
 
 function Jump({startX, endX}: {startX: number; endX: number}): ReactElement {
@@ -51,37 +70,37 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
   const {from, to, step, marked = [], hidden = [], jump} = figure;
   const getX = (value: number): number =>
     ((value - from) / (to - from)) * AXIS_LENGTH;
-  const ticks = createRange(Math.floor((to - from) / step) + 1).map(
+  const ticks = createIndexes(Math.floor((to - from) / step) + 1).map(
     index => from + index * step,
   );
   const tickSpacing = getX(from + step);
-  const labelInterval = getLabelInterval(tickSpacing, String(to));
-  const labelSize = Math.min(
-    MAX_LABEL_SIZE,
-    (tickSpacing * labelInterval - LABEL_GAP) /
-      estimateTextWidth(String(to), 1),
+  const {interval, rowCount, size} = selectLabelLayout(tickSpacing, String(to));
+  const getLabelIndex = (value: number): number =>
+    (value - from) / step / interval;
+  const hasLabel = (value: number): boolean =>
+    Number.isInteger(getLabelIndex(value));
+  // A hidden number without a label of its own goes in a row below the labels.
+  const getLabelY = (value: number): number =>
+    LABEL_Y +
+    ROW_HEIGHT * (hasLabel(value) ? getLabelIndex(value) % rowCount : rowCount);
+  const labeledValues = ticks.filter(
+    value => hasLabel(value) && !hidden.includes(value),
   );
-  const labeledTicks = ticks.filter(
-    (value, index) =>
-      index % labelInterval === 0 &&
-      hidden.every(
-        hiddenValue =>
-          Math.abs(getX(hiddenValue) - getX(value)) > QUESTION_SIZE * 0.7,
-      ),
-  );
-  const margin = Math.max(20, estimateTextWidth(String(to), labelSize) / 2);
+  const annotatedValues = [...labeledValues, ...hidden];
+  const margin = Math.max(20, estimateTextWidth(String(to), size) / 2);
   const axisY = jump ? JUMP_HEIGHT + 14 : 12;
   const tickPath = ticks
-    .map(
-      (value, index) =>
-        `M${getX(value)} ${index % labelInterval === 0 ? '-7 v14' : '-4 v8'}`,
-    )
+    .map(value => `M${getX(value)} ${hasLabel(value) ? '-7 v14' : '-4 v8'}`)
+    .join(' ');
+  const leaderPath = annotatedValues
+    .map(value => `M${getX(value)} 0 V${getLabelY(value) - 12}`)
     .join(' ');
   return {
     width: AXIS_LENGTH + 2 * margin,
-    height: axisY + LABEL_Y + 14,
+    height: axisY + Math.max(...annotatedValues.map(getLabelY)) + 12,
     content: (
       <G transform={`translate(${margin} ${axisY})`}>
+        <Path d={leaderPath} stroke={INK} strokeOpacity={0.35} />
         <Path
           d={`M${from === 0 ? 0 : -12} 0 H${AXIS_LENGTH + 14}`}
           {...OUTLINE}
@@ -93,13 +112,13 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
           {...OUTLINE}
           strokeWidth={Math.min(2.5, tickSpacing / 3)}
         />
-        {labeledTicks.map(value => (
+        {labeledValues.map(value => (
           <Label
             key={value}
             text={value}
             x={getX(value)}
-            y={LABEL_Y}
-            size={labelSize}
+            y={getLabelY(value)}
+            size={size}
             color={marked.includes(value) ? hues.orange.dark : INK}
           />
         ))}
@@ -107,7 +126,7 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
           <QuestionTile
             key={value}
             x={getX(value)}
-            y={LABEL_Y}
+            y={getLabelY(value)}
             size={QUESTION_SIZE}
           />
         ))}

@@ -1,8 +1,8 @@
 import {Circle, Rect} from 'react-native-svg';
 import {UNKNOWN_MARK, type FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import type {Drawing, PlacedPicture} from '../drawing';
-import {createRange} from '../geometry';
 import {arrangeToFit, centerOnBackground, selectBestFit} from '../layout';
 import {getSeriesHue, OUTLINE} from '../palette';
 import {arrangeWithOperator, drawQuestionTile} from '../symbols';
@@ -25,7 +25,7 @@ function drawPictureGrid(
   {image, count, crossedOut = 0}: Group,
   columnCount: number,
 ): Drawing {
-  const pictures = createRange(count).map((index): PlacedPicture => {
+  const pictures = createIndexes(count).map((index): PlacedPicture => {
     const column = index % columnCount;
     return {
       imageId: image,
@@ -102,7 +102,7 @@ export function drawEqualGroups(
   boxAspectRatio: number,
 ): Drawing {
   const grid = drawPictureGrid(figure, getCompactColumnCount(figure.count));
-  const frames = createRange(figure.groupCount).map(() =>
+  const frames = createIndexes(figure.groupCount).map(() =>
     addFrame(grid, grid.height, 0),
   );
   return arrangeToFit(frames, 10, boxAspectRatio);
@@ -135,11 +135,11 @@ const POSITION_LAYOUTS: Record<
   {image: Bounds; references: Bounds[]}
 > = {
   above: {image: [11, 0, 46], references: [[0, 64, 68]]},
-  on: {image: [12, 0, 52], references: [[0, 43, 76]]},
+  on: {image: [12, 0, 52], references: [[0, 39, 76]]},
   below: {image: [12, 74, 50], references: [[0, 0, 74]]},
   left: {image: [0, 16, 56], references: [[64, 0, 72]]},
   right: {image: [80, 16, 56], references: [[0, 0, 72]]},
-  behind: {image: [46, 0, 62], references: [[0, 10, 92]]},
+  behind: {image: [52, 16, 62], references: [[0, 0, 92]]},
   inFront: {image: [22, 46, 64], references: [[0, 0, 92]]},
   inside: {image: [37, 42, 46], references: [[16, 16, 88]]},
   outside: {image: [126, 58, 50], references: [[16, 16, 88]]},

@@ -1,10 +1,10 @@
 import {Path, Rect} from 'react-native-svg';
 import {computeOperationResult} from '../../../domain/content/columnOperation';
 import type {FigureOf} from '../../../domain/content/figure';
+import {createIndexes} from '../../../domain/shuffle';
 import {hues} from '../../../theme/colors';
 import {drawBlock} from '../block';
 import type {Drawing} from '../drawing';
-import {createRange} from '../geometry';
 import {Label} from '../Label';
 import {
   arrangeInGrid,
@@ -51,7 +51,7 @@ function drawPlaceBlocks(
     [Math.ceil(count / 5), rowCount === 1 ? count : 5][place] ??
     Math.ceil(count / rowCount);
   return arrangeInGrid(
-    createRange(count).map(() => block),
+    createIndexes(count).map(() => block),
     columnCount,
     6 * rowCount,
   );
@@ -114,7 +114,7 @@ export function drawAbacus({value}: FigureOf<'abacus'>): Drawing {
             y={ROD_HEIGHT + BASE_HEIGHT / 2}
             size={18}
           />,
-          ...createRange(digit).map(beadIndex => (
+          ...createIndexes(digit).map(beadIndex => (
             <Rect
               key={`${place}-${beadIndex}`}
               x={getRodX(index) - 15}

@@ -1,11 +1,7 @@
 import type {FigureOf} from '../../../domain/content/figure';
 import type {Point} from '../../../domain/content/glyph';
-import {
-  createCirclePath,
-  createPolylinePath,
-  createRange,
-  getPolarPoint,
-} from '../geometry';
+import {createIndexes} from '../../../domain/shuffle';
+import {createCirclePath, createPolylinePath, getPolarPoint} from '../geometry';
 
 /** A plane shape whose bounding box is centred on the origin. */
 export interface ShapeOutline {
@@ -36,7 +32,7 @@ function createIrregularPolygon(
 
 function createRegularPolygon(sideCount: number, radius: number): ShapeOutline {
   return createPolygon(
-    createRange(sideCount).map(index =>
+    createIndexes(sideCount).map(index =>
       getPolarPoint(radius, 180 + ((0.5 - index) * 360) / sideCount),
     ),
   );
@@ -69,7 +65,7 @@ export const SHAPE_OUTLINES: Record<FigureOf<'shape'>['name'], ShapeOutline> = {
   parallelogram: createIrregularPolygon([0, 64], [100, 64], [130, 0], [30, 0]),
   trapezoid: createIrregularPolygon([0, 72], [128, 72], [98, 0], [30, 0]),
   star: createPolygon(
-    createRange(10).map(index =>
+    createIndexes(10).map(index =>
       getPolarPoint(index % 2 === 0 ? 26 : 57, 180 - index * 36),
     ),
   ),

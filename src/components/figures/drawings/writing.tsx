@@ -16,11 +16,16 @@ import {
 const TEXT_SIZE = 40;
 const LINE_HEIGHT = 52;
 const MAX_LINE_LENGTH = 18;
+/** Keeps a line that is wider than its estimate from being clipped. */
+const TEXT_WIDTH_TOLERANCE = 1.05;
 
 export function drawText({text}: FigureOf<'text'>): Drawing {
   const lines = wrapText(text, MAX_LINE_LENGTH);
   return drawCentered(
-    Math.max(LINE_HEIGHT, estimateMaxTextWidth(lines, TEXT_SIZE)),
+    Math.max(
+      LINE_HEIGHT,
+      estimateMaxTextWidth(lines, TEXT_SIZE) * TEXT_WIDTH_TOLERANCE,
+    ),
     lines.length * LINE_HEIGHT + 4,
     lines.map((line, index) => (
       <Label
@@ -100,9 +105,10 @@ export function drawGlyph({
       ...strokes.flat().map(({x}) => Math.abs(x - CANVAS_SIZE / 2)),
     ) + GLYPH_MARGIN;
   const left = CANVAS_SIZE / 2 - halfWidth;
+  const height = Math.max(...ys) + GLYPH_MARGIN - top;
   return {
     width: 2 * halfWidth,
-    height: Math.max(...ys) + GLYPH_MARGIN - top,
+    height,
     content: (
       <G transform={`translate(${-left} ${-top})`}>
         <Path
@@ -117,7 +123,7 @@ export function drawGlyph({
             d={`${createPolylinePath(points)} h0.01`}
             {...OUTLINE}
             stroke={hues.blue.darkest}
-            strokeWidth={5}
+            strokeWidth={height / 21}
             fill="none"
           />
         ))}
