@@ -187,6 +187,7 @@ test.each([
   ['01.12.1918', 'întâi decembrie o mie nouă sute optsprezece'],
   ['ora 2, 8:30', 'ora două, opt și treizeci'],
   ['La ora 1 mâncăm.', 'La ora unu mâncăm.'],
+  ['Este 2 și jumătate.', 'Este două și jumătate.'],
   ['12:00', 'douăsprezece fix'],
   ['7:05', 'șapte și cinci'],
   [
@@ -207,6 +208,7 @@ test.each([
   ['Litera B', 'Litera be'],
   ['m, Â, î, W', 'em, î din a, î din i, dublu ve'],
   ['X', 'ics'],
+  ['Mm', 'em'],
   ['O fată', 'o fată'],
   ['MAMA ARE MERE.', 'mama are mere.'],
   ['MI', 'mi'],

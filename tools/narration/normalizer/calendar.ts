@@ -35,6 +35,13 @@ export function isYear({text, previous}: Token): boolean {
   );
 }
 
+/** Whether `token` is the hour of a time in words, such as "2 și jumătate". */
+export function isHourOfSpokenTime({text, lineText, offset}: Token): boolean {
+  return /^ (?:fix|și jumătate|(?:și|fără) un sfert)/.test(
+    lineText.slice(offset + text.length),
+  );
+}
+
 export function spellDayOfMonth(day: number): string {
   return day === 1 ? 'întâi' : spellCardinal(day);
 }

@@ -5,7 +5,13 @@ import {
   getNounCandidate,
   precedesUnknownNoun,
 } from './agreement';
-import {isMonth, isYear, spellClockNumber, spellDayOfMonth} from './calendar';
+import {
+  isHourOfSpokenTime,
+  isMonth,
+  isYear,
+  spellClockNumber,
+  spellDayOfMonth,
+} from './calendar';
 import {
   dependsOnGender,
   spellAsPronoun,
@@ -45,7 +51,7 @@ export function readNumber(token: Token): string {
     return spellCardinal(value);
   }
   const label = findLabel(token);
-  if (HOUR_WORDS.has(label)) {
+  if (HOUR_WORDS.has(label) || isHourOfSpokenTime(token)) {
     return spellClockNumber(value);
   }
   if (LABEL_WORDS.has(label) || isYear(token)) {

@@ -4,7 +4,7 @@ import {findLoneSymbolName} from './readSymbol';
 import {readToken} from './readToken';
 import {SpeechTextError} from './speechTextError';
 import {assembleWords, splitReading, type SpokenWord} from './spokenWords';
-import {linkTokens, tokenize, type Token} from './tokens';
+import {areAdjacent, linkTokens, tokenize, type Token} from './tokens';
 import {bindNumberSpaces} from './units';
 
 const WORD_SPELLERS = {
@@ -80,7 +80,7 @@ function spellSyllables(word: string): string {
     .join(' ');
 }
 
-/** Spreads the reading of `spokenText` evenly over `tokens`, so the highlight advances. */
+/** Spreads the reading of `spokenText` over the displayed words, so the highlight advances. */
 function distributeSpokenText(spokenText: string, tokens: Token[]): Token[] {
   const spokenTokens = tokenize(
     bindNumberSpaces(spokenText),
@@ -89,12 +89,17 @@ function distributeSpokenText(spokenText: string, tokens: Token[]): Token[] {
   );
   linkTokens(spokenTokens);
   const parts = spokenTokens.map(readToken).flatMap(splitReading);
-  const getStartIndex = (tokenIndex: number): number =>
-    Math.ceil((tokenIndex * parts.length) / tokens.length);
-  return tokens.map((token, index) => ({
-    ...token,
-    markedReading: parts
-      .slice(getStartIndex(index), getStartIndex(index + 1))
-      .join(' '),
-  }));
+  const wordStartTokens = tokens.filter(
+    (token, index) => !areAdjacent(tokens[index - 1], token),
+  );
+  const getStartIndex = (wordIndex: number): number =>
+    Math.ceil((wordIndex * parts.length) / wordStartTokens.length);
+  return tokens.map(token => {
+    const wordIndex = wordStartTokens.indexOf(token);
+    const tokenParts =
+      wordIndex === -1
+        ? []
+        : parts.slice(getStartIndex(wordIndex), getStartIndex(wordIndex + 1));
+    return {...token, markedReading: tokenParts.join(' ')};
+  });
 }

@@ -55,6 +55,10 @@ function isFigureName(token: Token): boolean {
 }
 
 function readLetters(text: string): string {
+  if (/^\p{Lu}\p{Ll}$/u.test(text) && text[0].toLowerCase() === text[1]) {
+    // A letter shown in both cases, such as "Mm".
+    return spellLetterNames(text[0]);
+  }
   const isUpperCase = text === text.toUpperCase();
   if (hasVowel(text) && !/^[âîy]$/i.test(text)) {
     return (isUpperCase ? text.toLowerCase() : text).replaceAll('’', "'");
