@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {gradeSchema} from './grade';
-import {hueSchema} from './hue';
+import {HUES, hueSchema} from './hue';
 
 export const MAXIMUM_PROFILE_COUNT = 8;
 
@@ -34,3 +34,21 @@ export const DEFAULT_PROFILE_OPTIONS: ProfileOptions = {
   allLessonsOpen: false,
   religionHidden: false,
 };
+
+/** Returns the editor's fields of `profile`, or a blank draft in a colour that no profile uses. */
+export function createProfileDraft(
+  profiles: readonly Profile[],
+  profile?: Profile,
+): ProfileDraft {
+  if (profile !== undefined) {
+    const {name, grade, avatarColor, narratorOn} = profile;
+    return {name, grade, avatarColor, narratorOn};
+  }
+  const usedHues = profiles.map(({avatarColor}) => avatarColor);
+  return {
+    name: '',
+    grade: 0,
+    avatarColor: HUES.find(hue => !usedHues.includes(hue)) ?? HUES[0],
+    narratorOn: true,
+  };
+}

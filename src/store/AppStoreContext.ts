@@ -1,19 +1,12 @@
-import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import type {Profile} from '../domain/profile';
 import type {Progress} from '../domain/progress';
+import {createRequiredContext} from '../services/createRequiredContext';
 import type {AppState, AppStore} from './appState';
 import {getActiveProfile} from './selectors';
 
-export const AppStoreContext = createContext<AppStore | null>(null);
-
-export function useAppStoreApi(): AppStore {
-  const store = useContext(AppStoreContext);
-  if (store === null) {
-    throw new Error('useAppStoreApi requires an AppStoreContext provider.');
-  }
-  return store;
-}
+export const [AppStoreContext, useAppStoreApi] =
+  createRequiredContext<AppStore>('AppStoreContext');
 
 /** `selector` must return a stable reference for an unchanged state. */
 export function useAppStore<Selection>(

@@ -1,0 +1,137 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AssistantSprite} from '../assistant/AssistantSprite';
+import {useAssistant} from '../assistant/useAssistant';
+import {AppText} from '../components/AppText';
+import {Header} from '../components/Header';
+import {Icon} from '../components/Icon';
+import {PressableCard} from '../components/PressableCard';
+import {Screen} from '../components/Screen';
+import {useWindowLayout} from '../components/useWindowLayout';
+import {GRADES, type Grade} from '../domain/grade';
+import {useContent} from '../services/ContentContext';
+import {useActiveProfile} from '../store/AppStoreContext';
+import {gradeBrowserStrings} from '../strings/adults';
+import {gradeNames} from '../strings/common';
+import {colors, getTintSurface, hues} from '../theme/colors';
+import {gradeHues} from '../theme/gradeHues';
+import {radii, spacing} from '../theme/layout';
+import {getColumnCount, Grid} from './layout/Grid';
+import {ScrollContent} from './layout/ScrollContent';
+import type {ScreenProps} from './routes';
+import {useResource} from './status/useResource';
+
+const MINIMUM_CARD_WIDTH = 330;
+/** From this font scale up, a card's text moves under its assistant. */
+const STACKED_FONT_SCALE = 1.3;
+
+export function GradeBrowserScreen({
+  navigation,
+}: ScreenProps<'GradeBrowser'>): ReactElement {
+  const {contentWidth} = useWindowLayout();
+  const {reportEvent} = useAssistant(null);
+  const profile = useActiveProfile();
+
+  useFocusEffect(
+    useCallback(() => {
+      reportEvent({type: 'gradeBrowserShown'});
+    }, [reportEvent]),
+  );
+
+  function openGrade(grade: Grade): void {
+    navigation.popTo('Home', grade === profile.grade ? undefined : {grade});
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={gradeBrowserStrings.title}
+          hue="violet"
+          onBack={navigation.goBack}
+        />
+      }>
+      <ScrollContent>
+        <Grid columnCount={getColumnCount(contentWidth, MINIMUM_CARD_WIDTH)}>
+          {GRADES.map(grade => (
+            <GradeCard
+              key={grade}
+              grade={grade}
+              isOwnGrade={grade === profile.grade}
+              onPress={() => openGrade(grade)}
+            />
+          ))}
+        </Grid>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface GradeCardProps {
+  grade: Grade;
+  isOwnGrade: boolean;
+  onPress: () => void;
+}
+
+function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
+  const {repository} = useContent();
+  const {fontScale, isShort} = useWindowLayout();
+  const content = useResource(repository.getGradeResource(grade));
+  const hue = gradeHues[grade];
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
+  return (
+    <PressableCard
+      aria-label={
+        isOwnGrade
+          ? `${gradeNames[grade]}, ${gradeBrowserStrings.ownGrade}`
+          : gradeNames[grade]
+      }
+      isThrottled
+      onPress={onPress}
+      surface={getTintSurface(hue)}
+      style={styles.card}
+      contentStyle={[styles.content, !isStacked && styles.row]}>
+      <AssistantSprite
+        grade={grade}
+        size={isShort ? 72 : 100}
+        pose={isOwnGrade ? 'greet' : 'idle'}
+      />
+      <View style={[styles.texts, !isStacked && styles.fill]}>
+        <AppText variant="heading">{gradeNames[grade]}</AppText>
+        {content.status === 'ready' && (
+          <AppText variant="caption" color={hues[hue].darkest}>
+            {gradeBrowserStrings.formatAssistant(content.value.assistant)}
+          </AppText>
+        )}
+        {isOwnGrade && (
+          <View style={styles.badge}>
+            <AppText variant="captionStrong">
+              {gradeBrowserStrings.ownGrade}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {!isStacked && <Icon name="chevron-right" size={28} />}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  row: {flexDirection: 'row', alignItems: 'center'},
+  texts: {alignItems: 'flex-start'},
+  fill: {flex: 1},
+  badge: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});
