@@ -1,8 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AssistantSprite} from '../assistant/AssistantSprite';
 import {useAssistant} from '../assistant/useAssistant';
+import {useScreenShown} from '../assistant/useScreenShown';
 import {AppText} from '../components/AppText';
 import {Header} from '../components/Header';
 import {Icon} from '../components/Icon';
@@ -33,11 +33,7 @@ export function GradeBrowserScreen({
   const {reportEvent} = useAssistant(null);
   const profile = useActiveProfile();
 
-  useFocusEffect(
-    useCallback(() => {
-      reportEvent({type: 'gradeBrowserShown'});
-    }, [reportEvent]),
-  );
+  useScreenShown(() => reportEvent({type: 'gradeBrowserShown'}));
 
   function openGrade(grade: Grade): void {
     navigation.popTo('Home', grade === profile.grade ? undefined : {grade});

@@ -1,8 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AssistantSprite} from '../assistant/AssistantSprite';
 import {useAssistant} from '../assistant/useAssistant';
+import {useScreenShown} from '../assistant/useScreenShown';
 import {AppText} from '../components/AppText';
 import {Avatar} from '../components/Avatar';
 import {Header} from '../components/Header';
@@ -41,13 +42,11 @@ export function ProfilePickerScreen({
   // Every way out of the adult screens leads here.
   useFocusEffect(closeGate);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (hasProfiles) {
-        reportEvent({type: 'pickerShown'});
-      }
-    }, [hasProfiles, reportEvent]),
-  );
+  useScreenShown(() => {
+    if (hasProfiles) {
+      reportEvent({type: 'pickerShown'});
+    }
+  });
 
   function openHome(profileId: string): void {
     selectProfile(profileId);
