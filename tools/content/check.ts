@@ -9,10 +9,10 @@ import {
 } from './checks/checkCourse';
 import {checkSharedSources} from './checks/checkSharedSources';
 import {checkUnit} from './checks/checkUnit';
-import {loadCheckResources} from './checks/loadCheckResources';
+import {loadDictionaries} from './checks/loadDictionaries';
 import {compileSources} from './compileContent';
 import {contentPaths} from './contentPaths';
-import {formatProblems, type Problem} from './problem';
+import {assertNoProblems, type Problem} from './problem';
 import {runCommand} from './runCommand';
 import {findDuplicates} from './source/declarations';
 import {readSharedSources} from './source/readSharedSources';
@@ -55,14 +55,14 @@ runCommand(async () => {
   }
   const coursePaths = listUnitPaths([contentPaths.lessonsDirectory]);
   const unitPaths = isWholeCourse ? coursePaths : listUnitPaths(positionals);
-  const resources = await loadCheckResources();
+  const dictionaries = await loadDictionaries();
   const clipIds = new Set(readWordTimings().keys());
 
   let problems: Problem[] = [];
   const content = compileSources(unitPaths, problems);
   const units = content.units.map(unit => unit.file);
   problems.push(
-    ...units.flatMap(unit => checkUnit(unit, resources)),
+    ...units.flatMap(unit => checkUnit(unit, dictionaries)),
     ...findRepeatedExercises(units),
   );
   if (values['require-clips'] !== undefined) {
@@ -77,7 +77,7 @@ runCommand(async () => {
   if (isWholeCourse) {
     const lessonIds = scanLessonIds(coursePaths).map(({lessonId}) => lessonId);
     problems.push(
-      ...checkSharedSources(readSharedSources(), resources),
+      ...checkSharedSources(readSharedSources(), dictionaries),
       ...findRemovedIds(contentPaths.lessonIdsFile, lessonIds),
     );
     if (values['update-ids'] && problems.length === 0) {
@@ -92,8 +92,6 @@ runCommand(async () => {
 
   console.log(formatStatistics(content.units, clipIds));
   console.log(formatAudioSize(clipIds));
-  if (problems.length > 0) {
-    throw new Error(formatProblems(problems));
-  }
+  assertNoProblems(problems);
   console.log('No problems.');
 });

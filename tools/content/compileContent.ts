@@ -8,7 +8,7 @@ import {compileUnit, type CompiledUnit} from './compile/compileUnit';
 import type {CompiledLine, FileAssets} from './compile/FileCompiler';
 import {contentPaths} from './contentPaths';
 import {loadPictureLibrary, type PictureLibrary} from './pictures';
-import {formatProblems, type Problem} from './problem';
+import {assertNoProblems, type Problem} from './problem';
 import {findDuplicates, listDeclarations} from './source/declarations';
 import {readSharedSources} from './source/readSharedSources';
 import {listUnitPaths, readUnit} from './source/readUnit';
@@ -51,15 +51,13 @@ export function compileSources(
   };
 }
 
-/** Compiles every source, or throws an error that lists every problem. */
+/** Compiles the unit files and directories `inputPaths`, or throws an error that lists every problem. */
 export function compileContent(
-  lessonsDirectory: string = contentPaths.lessonsDirectory,
+  inputPaths: string | string[] = contentPaths.lessonsDirectory,
 ): CompiledContent {
   const problems: Problem[] = [];
-  const content = compileSources(listUnitPaths([lessonsDirectory]), problems);
-  if (problems.length > 0) {
-    throw new Error(formatProblems(problems));
-  }
+  const content = compileSources(listUnitPaths([inputPaths].flat()), problems);
+  assertNoProblems(problems);
   return content;
 }
 

@@ -27,3 +27,10 @@ export function formatProblems(problems: Problem[]): string {
     );
   return [...new Set(rows)].join('\n');
 }
+
+/** Throws one error that lists `problems`, unless there are none. */
+export function assertNoProblems(problems: Problem[]): void {
+  if (problems.length > 0) {
+    throw new Error(formatProblems(problems));
+  }
+}

@@ -31,10 +31,6 @@ import {
   type LocatedText,
 } from './lessonParts';
 
-export interface CheckResources extends Dictionaries {
-  countyNames: string[];
-}
-
 /** Returns a reporter for key paths relative to `basePath`. */
 function scopeReporter(
   report: ReportProblem,
@@ -88,20 +84,20 @@ function checkExercise(exercise: ExerciseSource, report: ReportProblem): void {
 /** Returns the failures of the checks that need no other file. */
 export function checkUnit(
   unit: UnitSourceFile,
-  resources: CheckResources,
+  dictionaries: Dictionaries,
 ): Problem[] {
   const problems: Problem[] = [];
   const reportInUnit = createReporter(unit, problems);
   const title = {source: unit.source.title, keyPath: ['title']};
-  checkLanguage(title, resources, reportInUnit);
+  checkLanguage(title, dictionaries, reportInUnit);
   checkLength(title, TITLE_LIMIT, reportInUnit);
 
   unit.source.lessons.forEach((lesson, lessonIndex) => {
     const report = scopeReporter(reportInUnit, ['lessons', lessonIndex]);
     checkStructure(lesson, report);
     checkLessonLengths(lesson, report);
-    checkLessonLanguage(lesson, resources, report);
-    checkFigures(lesson, resources.countyNames, report);
+    checkLessonLanguage(lesson, dictionaries, report);
+    checkFigures(lesson, report);
     checkStatedArithmetic(lesson, report);
     if (unit.subjectId === 'math') {
       checkNumberRange(lesson, unit.grade, report);

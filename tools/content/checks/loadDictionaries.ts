@@ -1,10 +1,9 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
-import romaniaMap from '@svg-maps/romania';
 import {loadModule} from 'hunspell-asm';
 import {contentPaths} from '../contentPaths';
 import {readWordList} from '../source/readTextFile';
-import type {CheckResources} from './checkUnit';
+import type {Dictionaries} from './checkSpelling';
 
 function readExtraWords(): Set<string> {
   const {spellingDirectory} = contentPaths;
@@ -29,7 +28,7 @@ async function createWordTest(
 }
 
 /** Uses Hunspell, because the cspell build of the same dictionary lacks common verbs such as „merge”. */
-export async function loadCheckResources(): Promise<CheckResources> {
+export async function loadDictionaries(): Promise<Dictionaries> {
   // The dictionaries use top-level await, which a static import here cannot load.
   const romanian = await import('dictionary-ro');
   const english = await import('dictionary-en-gb');
@@ -37,8 +36,5 @@ export async function loadCheckResources(): Promise<CheckResources> {
   return {
     isRomanianWord: await createWordTest(romanian.default, extraWords),
     isEnglishWord: await createWordTest(english.default, extraWords),
-    countyNames: romaniaMap.locations.map(({name}) =>
-      name === 'Bucharest' ? 'București' : name,
-    ),
   };
 }
