@@ -1,3 +1,6 @@
+// The streak tests cross a Romanian daylight-saving change.
+process.env.TZ = 'Europe/Bucharest';
+
 const modulePathIgnorePatterns = ['<rootDir>/(assets|build|content)/'];
 
 const nodeProject = {

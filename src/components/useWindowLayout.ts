@@ -1,8 +1,12 @@
 import {useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {CONTENT_MAXIMUM_WIDTH, spacing} from '../theme/layout';
 
 const SHORT_HEIGHT_LIMIT = 700;
+const LARGE_FONT_SCALE = 1.4;
 const TWO_PANE_MINIMUM_WIDTH = 560;
 
 interface WindowLayout {
@@ -14,10 +18,13 @@ interface WindowLayout {
   /** True in landscape, where a screen sets its parts side by side. */
   hasTwoPanes: boolean;
   fontScale: number;
+  /** True at a font scale where text needs the full width. */
+  hasLargeText: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
-  const {width, height, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
+  const {width, height} = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const contentHeight = height - insets.top - insets.bottom;
   return {
@@ -28,5 +35,6 @@ export function useWindowLayout(): WindowLayout {
     isShort: contentHeight < SHORT_HEIGHT_LIMIT,
     hasTwoPanes: width > height && width >= TWO_PANE_MINIMUM_WIDTH,
     fontScale,
+    hasLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Grade} from '../domain/grade';
+import type {LessonOutcome} from '../domain/lessonOutcome';
 import type {SubjectId} from '../domain/subject';
 import type {LessonLocation} from '../services/contentRepository';
 
@@ -15,6 +16,13 @@ export type RootStackParams = {
   Home: {grade: Grade} | undefined;
   Subject: {grade: Grade; subjectId: SubjectId};
   LessonIntro: LessonLocation;
+  /** With `practiceExerciseIds` only those exercises are played, and nothing is scored. */
+  ExercisePlayer: LessonLocation & {practiceExerciseIds?: string[]};
+  LessonResult: LessonLocation & {
+    outcome: LessonOutcome;
+    mistakenExerciseIds: string[];
+    isPracticeFinished?: boolean;
+  };
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> =

@@ -8,7 +8,6 @@ export interface SpeechState {
   wordIndex: number | null;
   /** Neither the clip nor the engine can speak the line, so its whole text is highlighted. */
   isVoiceless: boolean;
-  isMuted: boolean;
 }
 
 export function createSpeechStore(): StoreApi<SpeechState> {
@@ -16,7 +15,6 @@ export function createSpeechStore(): StoreApi<SpeechState> {
     audioId: null,
     wordIndex: null,
     isVoiceless: false,
-    isMuted: false,
   }));
 }
 

@@ -3,40 +3,70 @@ import type {Hue} from '../domain/hue';
 /** White text goes on `dark` only; coloured text on `tint` uses `darkest`. */
 export interface HueSteps {
   tint: string;
+  /** The ground behind an assistant, whose body has the `base` colour. */
+  light: string;
   base: string;
   dark: string;
   darkest: string;
 }
 
 export const hues: Record<Hue, HueSteps> = {
-  pink: {tint: '#FFE3EC', base: '#FF6B9A', dark: '#D6336C', darkest: '#A61E4D'},
-  teal: {tint: '#D5F6F2', base: '#4ECDC4', dark: '#0B7F77', darkest: '#075E58'},
-  blue: {tint: '#DCEFFF', base: '#4DABF7', dark: '#1971C2', darkest: '#145591'},
+  pink: {
+    tint: '#FFE3EC',
+    light: '#FFB8CF',
+    base: '#FF6B9A',
+    dark: '#D6336C',
+    darkest: '#A61E4D',
+  },
+  teal: {
+    tint: '#D5F6F2',
+    light: '#A5EBE4',
+    base: '#4ECDC4',
+    dark: '#0B7F77',
+    darkest: '#075E58',
+  },
+  blue: {
+    tint: '#DCEFFF',
+    light: '#A8D7FB',
+    base: '#4DABF7',
+    dark: '#1971C2',
+    darkest: '#145591',
+  },
   green: {
     tint: '#DDF8E1',
+    light: '#AFEBB9',
     base: '#51CF66',
     dark: '#237F37',
     darkest: '#185C27',
   },
   yellow: {
     tint: '#FFF5CC',
+    light: '#FFE999',
     base: '#FFD43B',
     dark: '#8F6400',
     darkest: '#6B4B00',
   },
   orange: {
     tint: '#FFE9D1',
+    light: '#FFCD9A',
     base: '#FF922B',
     dark: '#C2470A',
     darkest: '#913406',
   },
   violet: {
     tint: '#EBE4FF',
+    light: '#CDBDFD',
     base: '#9775FA',
     dark: '#6741D9',
     darkest: '#4C2FA8',
   },
-  red: {tint: '#FFE3E3', base: '#FF6B6B', dark: '#C92A2A', darkest: '#961F1F'},
+  red: {
+    tint: '#FFE3E3',
+    light: '#FFBDBD',
+    base: '#FF6B6B',
+    dark: '#C92A2A',
+    darkest: '#961F1F',
+  },
 };
 
 export const colors = {

@@ -1,10 +1,14 @@
 import * as v from 'valibot';
 import {gradeSchema, type Grade} from '../grade';
 import {hueSchema} from '../hue';
-import {subjectIdSchema} from '../subject';
+import {subjectIdSchema, type SubjectId} from '../subject';
 import {exerciseSchema, illustrationSchema} from './exercise';
 import {createListSchema} from './listSchema';
-import {narrationLinesSchema, spokenTextSchema} from './narration';
+import {
+  narrationLinesSchema,
+  spokenTextSchema,
+  type SpokenText,
+} from './narration';
 
 export const PACK_FORMAT_VERSION = 1;
 
@@ -117,3 +121,21 @@ export const unitFileSchema = v.object({
   lines: narrationLinesSchema,
 });
 export type UnitFile = v.InferOutput<typeof unitFileSchema>;
+
+export function getTitleLine({
+  title,
+  titleAudioId,
+}: {
+  title: string;
+  titleAudioId: string;
+}): SpokenText {
+  return {text: title, audioId: titleAudioId};
+}
+
+export function getSubject(catalog: Catalog, subjectId: SubjectId): Subject {
+  const subject = catalog.subjects.find(({id}) => id === subjectId);
+  if (subject === undefined) {
+    throw new Error(`The catalog has no subject with id "${subjectId}".`);
+  }
+  return subject;
+}

@@ -1,0 +1,3 @@
+export function PreviewShell() {
+  return null;
+}

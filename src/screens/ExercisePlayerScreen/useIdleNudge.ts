@@ -1,0 +1,62 @@
+import {useEffect, useRef} from 'react';
+import type {AssistantController} from '../../assistant/assistantController';
+import {MAXIMUM_NUDGE_COUNT} from '../../assistant/exerciseScripts';
+import type {ExercisePhase} from '../../domain/lessonSession';
+
+const IDLE_TIMEOUT_MS = 12000;
+
+interface IdleOptions {
+  controller: AssistantController;
+  exerciseIndex: number;
+  phase: ExercisePhase;
+  isEnabled: boolean;
+}
+
+/** Reports 12 s without speech, a demonstration or any other event of the assistant's. */
+export function useIdleNudge({
+  controller,
+  exerciseIndex,
+  phase,
+  isEnabled,
+}: IdleOptions): void {
+  const timeoutCountRef = useRef(0);
+
+  useEffect(() => {
+    timeoutCountRef.current = 0;
+  }, [exerciseIndex]);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function reportTimeout(): void {
+      timeoutCountRef.current += 1;
+      controller.reportEvent({
+        type: 'idleTimedOut',
+        phase,
+        timeoutCount: timeoutCountRef.current,
+      });
+    }
+
+    function restartTimer(): void {
+      clearTimeout(timer);
+      const {isSpeaking, isDemonstrating} = controller.store.getState();
+      if (
+        !isSpeaking &&
+        !isDemonstrating &&
+        timeoutCountRef.current <= MAXIMUM_NUDGE_COUNT
+      ) {
+        timer = setTimeout(reportTimeout, IDLE_TIMEOUT_MS);
+      }
+    }
+
+    restartTimer();
+    const unsubscribe = controller.store.subscribe(restartTimer);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [controller, exerciseIndex, isEnabled, phase]);
+}

@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Picture} from '../../components/Picture';
+import {PressableCard} from '../../components/PressableCard';
+import {useWindowLayout} from '../../components/useWindowLayout';
+import type {LessonSummary} from '../../domain/content/pack';
+import {homeStrings} from '../../strings/children';
+import {colors, getDarkSurface, getTintSurface, hues} from '../../theme/colors';
+import {radii, spacing} from '../../theme/layout';
+
+interface ContinueCardProps {
+  lesson: LessonSummary;
+  subjectTitle: string;
+  isFirstLesson: boolean;
+  onPress: () => void;
+}
+
+export function ContinueCard({
+  lesson,
+  subjectTitle,
+  isFirstLesson,
+  onPress,
+}: ContinueCardProps): ReactElement {
+  const {hasLargeText} = useWindowLayout();
+  const action = isFirstLesson ? homeStrings.start : homeStrings.continue;
+  return (
+    <PressableCard
+      aria-label={`${action}: ${lesson.title}`}
+      surface={getDarkSurface('pink')}
+      isThrottled
+      onPress={onPress}
+      contentStyle={styles.row}>
+      {!hasLargeText && (
+        <View style={styles.pictureBox}>
+          <Picture imageId={lesson.imageId} size={48} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <AppText
+          variant="captionStrong"
+          color={colors.textOnDark}>{`${action} · ${subjectTitle}`}</AppText>
+        <AppText
+          variant="heading"
+          color={colors.textOnDark}
+          style={styles.title}>
+          {lesson.title}
+        </AppText>
+      </View>
+      <View style={styles.playCircle}>
+        <Icon name="play" size={36} color={hues.pink.dark} />
+      </View>
+    </PressableCard>
+  );
+}
+
+export function AllCompletedCard(): ReactElement {
+  return (
+    <Card surface={getTintSurface('yellow')} style={styles.row}>
+      <Picture imageId="trophy" size={64} />
+      <View style={styles.texts}>
+        <AppText variant="heading" color={hues.yellow.darkest}>
+          {homeStrings.allCompletedTitle}
+        </AppText>
+        <AppText color={hues.yellow.darkest}>
+          {homeStrings.allCompletedMessage}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  pictureBox: {
+    padding: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.card,
+  },
+  texts: {flex: 1},
+  title: {fontSize: 19, lineHeight: 24},
+  playCircle: {
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

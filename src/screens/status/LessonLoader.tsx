@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {useAssistant} from '../../assistant/useAssistant';
+import {useScreenShown} from '../../assistant/useScreenShown';
+import type {Grade} from '../../domain/grade';
+import {useContent} from '../../services/ContentContext';
+import type {
+  LessonContent,
+  LessonLocation,
+} from '../../services/contentRepository';
+import {statusStrings} from '../../strings/children';
+import {FailureScreen} from './FailureScreen';
+import {LoadingScreen} from './LoadingScreen';
+import {useResource} from './useResource';
+
+interface LessonLoaderProps {
+  location: LessonLocation;
+  children: (content: LessonContent) => ReactElement;
+}
+
+function UnreadableLesson({grade}: {grade: Grade}): ReactElement {
+  const navigation = useNavigation();
+  const {reportEvent} = useAssistant(null);
+  useScreenShown(() => reportEvent({type: 'lessonUnreadable'}));
+  return (
+    <FailureScreen
+      title={statusStrings.lessonUnreadableTitle}
+      message={statusStrings.lessonUnreadableMessage}
+      grade={grade}
+      onBack={navigation.goBack}
+    />
+  );
+}
+
+export function LessonLoader({
+  location: {grade, lessonId},
+  children,
+}: LessonLoaderProps): ReactElement {
+  const {repository} = useContent();
+  const state = useResource(
+    useMemo(
+      () => repository.getLessonResource({grade, lessonId}),
+      [grade, lessonId, repository],
+    ),
+  );
+  switch (state.status) {
+    case 'loading':
+      return <LoadingScreen />;
+    case 'ready':
+      return children(state.value);
+    case 'failed':
+      return <UnreadableLesson grade={grade} />;
+  }
+}

@@ -1,0 +1,103 @@
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {chromium} from 'playwright-core';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/vite/bin/vite.js');
+
+/** Builds the preview for production, serves it on a free port and launches Chromium. */
+export async function startPreview(packDirectory = 'test/fixtures/pack') {
+  const outputDirectory = fs.mkdtempSync(
+    path.join(os.tmpdir(), 'cubulici-preview-'),
+  );
+  const viteArguments = [
+    '--config',
+    'dev/vite.config.mts',
+    '--outDir',
+    outputDirectory,
+  ];
+  const options = {
+    cwd: PROJECT_DIRECTORY,
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      NO_COLOR: '1',
+      PACK_DIRECTORY: packDirectory,
+    },
+  };
+  execFileSync(
+    process.execPath,
+    [VITE_PATH, 'build', ...viteArguments],
+    options,
+  );
+  const server = spawn(
+    process.execPath,
+    [VITE_PATH, 'preview', '--port', '0', ...viteArguments],
+    options,
+  );
+  let output = '';
+  while (!/http:\/\/[\d.]+:\d+/.test(output)) {
+    output += await once(server.stdout, 'data');
+  }
+  const browser = await chromium.launch({
+    executablePath:
+      process.env.CHROMIUM_PATH ??
+      execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim(),
+    args: ['--autoplay-policy=no-user-gesture-required'],
+  });
+  return {
+    origin: output.match(/http:\/\/[\d.]+:\d+/)[0],
+    browser,
+    async close() {
+      await browser.close();
+      server.kill();
+      fs.rmSync(outputDirectory, {recursive: true});
+    },
+  };
+}
+
+/** Opens the app in a touch window. `problems` collects console errors and requests to other origins. */
+export async function openApp(
+  {origin, browser},
+  {
+    width = 390,
+    height = 844,
+    storageEntries = [],
+    previewSettings = {},
+    ...contextOptions
+  } = {},
+) {
+  const entries = [
+    ...storageEntries,
+    ['preview-settings', JSON.stringify(previewSettings)],
+  ];
+  const context = await browser.newContext({
+    viewport: {width, height},
+    hasTouch: true,
+    storageState: {
+      cookies: [],
+      origins: [
+        {origin, localStorage: entries.map(([name, value]) => ({name, value}))},
+      ],
+    },
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  const problems = [];
+  page.on(
+    'console',
+    message => message.type() === 'error' && problems.push(message.text()),
+  );
+  page.on('pageerror', error => problems.push(error.message));
+  page.on(
+    'request',
+    request =>
+      request.url().startsWith(origin) ||
+      problems.push(`Request to ${request.url()}`),
+  );
+  await page.goto(`${origin}/?frameless`);
+  return {page, problems};
+}
