@@ -62,13 +62,14 @@ export function suggestPictureNames(
   library: PictureLibrary,
   name: string,
 ): string[] {
-  const words = name.split(/[_-]/);
+  const lowerCaseName = name.toLowerCase();
+  const words = lowerCaseName.split(/[_-]/);
   return [...library.keys()]
     .map(candidate => ({
       candidate,
       sharedWordCount: candidate.split('_').filter(word => words.includes(word))
         .length,
-      editCount: distance(name, candidate),
+      editCount: distance(lowerCaseName, candidate),
     }))
     .sort(
       (first, second) =>

@@ -1,4 +1,4 @@
-import type {Figure, FigureOf} from '../../../src/domain/content/figure';
+import type {Figure} from '../../../src/domain/content/figure';
 import type {ReportProblem} from '../problem';
 import type {LessonSource} from '../source/unitSchema';
 import {listLessonImages} from './lessonParts';
@@ -9,47 +9,14 @@ const MAXIMUM_WHOLE_COUNT = 3;
 /** A condition that a figure must meet, and the message for when it does not. */
 type Requirement = [isMet: boolean, message: string];
 
-function requireCrossedOutWithinCount({
-  count,
-  crossedOut = 0,
-}: {
-  count: number;
-  crossedOut?: number;
-}): Requirement {
-  return [crossedOut <= count, 'crossedOut exceeds count'];
-}
-
-function listNumberLineRequirements({
-  from,
-  to,
-  step,
-  marked = [],
-  hidden = [],
-  jump,
-}: FigureOf<'numberLine'>): Requirement[] {
-  const numbers = [...marked, ...hidden, ...(jump ?? [])];
-  return [
-    [from < to, 'from is not less than to'],
-    [(to - from) % step === 0, 'step does not divide the range'],
-    [
-      numbers.every(number => number >= from && number <= to),
-      'a marked, hidden or jump number is outside the range',
-    ],
-    [
-      hidden.every(number => (number - from) % step === 0),
-      'a hidden number is not on a tick',
-    ],
-  ];
-}
-
+/** The figure schema already rejects what cannot be drawn; these rules keep a drawing legible. */
 function listRequirements(figure: Figure): Requirement[] {
   switch (figure.kind) {
-    case 'group':
-      return [requireCrossedOutWithinCount(figure)];
-    case 'groups':
-      return figure.groups.map(requireCrossedOutWithinCount);
-    case 'numberLine':
-      return listNumberLineRequirements(figure);
+    case 'numberLine': {
+      const {from, step, hidden = []} = figure;
+      const areOnTicks = hidden.every(number => (number - from) % step === 0);
+      return [[areOnTicks, 'a hidden number is not on a tick']];
+    }
     case 'fraction':
       return [
         [
@@ -59,13 +26,6 @@ function listRequirements(figure: Figure): Requirement[] {
         [
           figure.numerator <= figure.denominator * MAXIMUM_WHOLE_COUNT,
           `numerator needs more than ${MAXIMUM_WHOLE_COUNT} wholes`,
-        ],
-      ];
-    case 'columnOperation':
-      return [
-        [
-          figure.operator !== '-' || figure.operands[0] >= figure.operands[1],
-          'the difference is negative',
         ],
       ];
     case 'segments':
@@ -79,13 +39,6 @@ function listRequirements(figure: Figure): Requirement[] {
         [
           figure.rows.every(row => row.length === figure.rows[0].length),
           'rows differ in length',
-        ],
-      ];
-    case 'chart':
-      return [
-        [
-          figure.labels.length === figure.values.length,
-          'labels and values differ in length',
         ],
       ];
     case 'money':
@@ -102,13 +55,6 @@ function listRequirements(figure: Figure): Requirement[] {
         [
           (figure.colors ?? []).length <= figure.names.length,
           'colors is longer than names',
-        ],
-      ];
-    case 'tiles':
-      return [
-        [
-          (figure.marked ?? 0) <= figure.tiles.length,
-          'marked exceeds the number of tiles',
         ],
       ];
     default:

@@ -1,10 +1,11 @@
 import {readFileSync} from 'node:fs';
 
-/** Reads UTF-8 text in NFC, without a BOM and with LF line endings. */
+/** Reads UTF-8 text in NFC, without a BOM, CRLF or pasted no-break spaces. */
 export function readTextFile(filePath: string): string {
   return new TextDecoder()
     .decode(readFileSync(filePath))
     .replaceAll('\r\n', '\n')
+    .replaceAll('\u00A0', ' ')
     .normalize('NFC');
 }
 

@@ -23,7 +23,14 @@ const UNIT_FACTORS = new Map([
 export type Token =
   | {kind: 'number'; text: string; value: number; unit?: string}
   | {
-      kind: 'operator' | 'relation' | 'open' | 'close' | 'word' | 'punctuation';
+      kind:
+        | 'operator'
+        | 'unknown'
+        | 'relation'
+        | 'open'
+        | 'close'
+        | 'word'
+        | 'punctuation';
       text: string;
     };
 
@@ -37,6 +44,7 @@ const TOKEN_PATTERN = new RegExp(
       )})(?![\p{L}²³-]))?`,
     // A colon divides only after a space.
     String.raw`(?<operator>[-+−–×·]|(?<=\s):)`,
+    String.raw`(?<unknown>[_□]+|(?<=^|\s)\?)`,
     '(?<relation>[=<>≠≤≥])',
     String.raw`(?<open>[(\[])`,
     String.raw`(?<close>[)\]])`,
@@ -59,7 +67,14 @@ export function tokenize(text: string): Token[] {
       const value = parseWholeNumber(groups.number) / divisor;
       return {kind: 'number', text: match[0], value, unit: groups.unit};
     }
-    const kinds = ['word', 'operator', 'relation', 'open', 'close'] as const;
+    const kinds = [
+      'word',
+      'unknown',
+      'operator',
+      'relation',
+      'open',
+      'close',
+    ] as const;
     const kind = kinds.find(name => groups[name] !== undefined);
     return {kind: kind ?? 'punctuation', text: match[0]};
   });
