@@ -94,14 +94,14 @@ export function LessonText({
 
   function renderText(
     children: ReactNode,
-    sizeStyle: StyleProp<TextStyle>,
+    style: StyleProp<TextStyle>,
   ): ReactElement {
     return (
       <AppText
         variant={variant}
         color={color}
         align={align}
-        style={[styles.text, sizeStyle]}
+        style={[styles.text, style]}
         {...scalingProps}>
         {children}
       </AppText>
@@ -109,10 +109,10 @@ export function LessonText({
   }
 
   if (blank === undefined && !FRACTION_PATTERN.test(text)) {
-    return renderText(highlightText(text, spokenWordIndex, isVoiceless), {
-      fontSize,
-      lineHeight,
-    });
+    return renderText(highlightWord(text, spokenWordIndex), [
+      {fontSize, lineHeight},
+      isVoiceless && styles.highlight,
+    ]);
   }
 
   const renderPart = (part: string, scale?: number): ReactElement =>
@@ -152,18 +152,7 @@ export function LessonText({
   );
 }
 
-function highlightText(
-  text: string,
-  wordIndex: number | null,
-  isWholeText: boolean,
-): ReactNode {
-  if (isWholeText) {
-    return (
-      <Text testID="highlighted-text" style={styles.highlight}>
-        {text}
-      </Text>
-    );
-  }
+function highlightWord(text: string, wordIndex: number | null): ReactNode {
   if (wordIndex === null) {
     return text;
   }
@@ -189,7 +178,7 @@ const styles = StyleSheet.create({
   },
   centeredWords: {justifyContent: 'center'},
   word: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
-  highlight: {backgroundColor: colors.wordHighlight, borderRadius: 6},
+  highlight: {backgroundColor: colors.translucentHighlight, borderRadius: 6},
   fraction: {alignItems: 'center', paddingHorizontal: 2, paddingVertical: 1},
   fractionBar: {
     alignSelf: 'stretch',

@@ -80,6 +80,8 @@ export const colors = {
   textOnBase: '#2B2140',
   textOnDark: '#FFFFFF',
   wordHighlight: '#FFEC99',
+  /** `wordHighlight` on white, but it cannot hide the comma of a ș or ț in the line above. */
+  translucentHighlight: 'rgba(255, 208, 0, 0.4)',
   star: '#FAB005',
   flame: '#F76707',
   headerPattern: 'rgba(255, 255, 255, 0.22)',

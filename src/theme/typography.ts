@@ -7,10 +7,10 @@ export const fonts = {
 } as const;
 
 export const textVariants = {
-  display: {fontFamily: fonts.title, fontSize: 32, lineHeight: 42},
-  title: {fontFamily: fonts.title, fontSize: 26, lineHeight: 34},
-  heading: {fontFamily: fonts.title, fontSize: 21, lineHeight: 28},
-  label: {fontFamily: fonts.title, fontSize: 17, lineHeight: 23},
+  display: {fontFamily: fonts.title, fontSize: 34, lineHeight: 44},
+  title: {fontFamily: fonts.title, fontSize: 28, lineHeight: 36},
+  heading: {fontFamily: fonts.title, fontSize: 22, lineHeight: 29},
+  label: {fontFamily: fonts.title, fontSize: 18, lineHeight: 24},
   body: {fontFamily: fonts.body, fontSize: 16, lineHeight: 22},
   bodyStrong: {fontFamily: fonts.bodyStrong, fontSize: 16, lineHeight: 22},
   caption: {fontFamily: fonts.body, fontSize: 14, lineHeight: 19},

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   texts: {flex: 1},
-  title: {fontSize: 19, lineHeight: 24},
+  title: {fontSize: 20, lineHeight: 25},
   playCircle: {
     padding: spacing.sm,
     borderRadius: radii.pill,

@@ -20,6 +20,7 @@ import {homeStrings} from '../../strings/children';
 import {colors, hues} from '../../theme/colors';
 import {gradeHues} from '../../theme/gradeHues';
 import {spacing} from '../../theme/layout';
+import {getColumnCount, Grid} from '../layout/Grid';
 import type {ScreenProps} from '../routes';
 import {GradeLoader} from '../status/GradeLoader';
 import {AllCompletedCard, ContinueCard} from './ContinueCard';
@@ -77,15 +78,9 @@ function Home({
   const insets = useSafeAreaInsets();
   const {contentWidth, fontScale} = useWindowLayout();
   const next = findContinueLesson(content.units, results, profile);
-  const fittingColumnCount = Math.floor(
-    (contentWidth + spacing.md) / (TILE_MINIMUM_WIDTH * fontScale + spacing.md),
-  );
   const columnCount = Math.min(
-    Math.max(fittingColumnCount, 1),
+    getColumnCount(contentWidth, TILE_MINIMUM_WIDTH * fontScale),
     MAXIMUM_COLUMN_COUNT,
-  );
-  const tileWidth = Math.floor(
-    (contentWidth - spacing.md * (columnCount - 1)) / columnCount,
   );
 
   useScreenShown(isVisitStart =>
@@ -135,7 +130,7 @@ function Home({
               />
             )}
           </View>
-          <View style={styles.tiles}>
+          <Grid columnCount={columnCount}>
             {getVisibleSubjects(catalog, grade, profile).map(subject => (
               <SubjectTile
                 key={subject.id}
@@ -146,7 +141,6 @@ function Home({
                   subject.id,
                   results,
                 )}
-                width={tileWidth}
                 onPress={() =>
                   navigation.navigate('Subject', {grade, subjectId: subject.id})
                 }
@@ -158,7 +152,7 @@ function Home({
                 }
               />
             ))}
-          </View>
+          </Grid>
         </View>
       </ScrollView>
       <View
@@ -181,6 +175,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   statusBarGround: {position: 'absolute', top: 0, right: 0, left: 0},
 });

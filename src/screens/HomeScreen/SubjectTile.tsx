@@ -15,7 +15,6 @@ import {spacing} from '../../theme/layout';
 interface SubjectTileProps {
   subject: Subject;
   completion: Completion;
-  width: number;
   onPress: () => void;
   onListen: (line: SpokenText) => void;
 }
@@ -23,7 +22,6 @@ interface SubjectTileProps {
 export function SubjectTile({
   subject,
   completion,
-  width,
   onPress,
   onListen,
 }: SubjectTileProps): ReactElement {
@@ -32,7 +30,7 @@ export function SubjectTile({
     completion.lessonCount,
   );
   return (
-    <View style={{width}}>
+    <View style={styles.card}>
       <PressableCard
         aria-label={`${subject.title}, ${progressText}`}
         surface={getTintSurface(subject.hue)}
