@@ -23,8 +23,6 @@ import type {ScreenProps} from './routes';
 import {useResource} from './status/useResource';
 
 const MINIMUM_CARD_WIDTH = 330;
-/** From this font scale up, a card's text moves under its assistant. */
-const STACKED_FONT_SCALE = 1.3;
 
 export function GradeBrowserScreen({
   navigation,
@@ -36,7 +34,11 @@ export function GradeBrowserScreen({
   useScreenShown(() => reportEvent({type: 'gradeBrowserShown'}));
 
   function openGrade(grade: Grade): void {
-    navigation.popTo('Home', grade === profile.grade ? undefined : {grade});
+    if (grade === profile.grade) {
+      navigation.goBack();
+    } else {
+      navigation.push('Home', {grade});
+    }
   }
 
   return (
@@ -72,10 +74,9 @@ interface GradeCardProps {
 
 function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
   const {repository} = useContent();
-  const {fontScale, isShort} = useWindowLayout();
+  const {hasLargeText, isShort} = useWindowLayout();
   const content = useResource(repository.getGradeResource(grade));
   const hue = gradeHues[grade];
-  const isStacked = fontScale >= STACKED_FONT_SCALE;
   return (
     <PressableCard
       aria-label={
@@ -87,13 +88,13 @@ function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
       onPress={onPress}
       surface={getTintSurface(hue)}
       style={styles.card}
-      contentStyle={[styles.content, !isStacked && styles.row]}>
+      contentStyle={[styles.content, !hasLargeText && styles.row]}>
       <AssistantSprite
         grade={grade}
         size={isShort ? 72 : 100}
         pose={isOwnGrade ? 'greet' : 'idle'}
       />
-      <View style={[styles.texts, !isStacked && styles.fill]}>
+      <View style={[styles.texts, !hasLargeText && styles.fill]}>
         <AppText variant="heading">{gradeNames[grade]}</AppText>
         {content.status === 'ready' && (
           <AppText variant="caption" color={hues[hue].darkest}>
@@ -108,7 +109,7 @@ function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
           </View>
         )}
       </View>
-      {!isStacked && <Icon name="chevron-right" size={28} />}
+      {!hasLargeText && <Icon name="chevron-right" size={28} />}
     </PressableCard>
   );
 }

@@ -22,9 +22,6 @@ import {ChildOptions} from './ChildOptions';
 import {PracticeLessons} from './PracticeLessons';
 import {SubjectCompletion} from './SubjectCompletion';
 
-/** From this font scale up, the name moves under the avatar. */
-const STACKED_FONT_SCALE = 1.3;
-
 interface ChildCardProps {
   profile: Profile;
   isInitiallyExpanded: boolean;
@@ -38,14 +35,13 @@ export function ChildCard({
 }: ChildCardProps): ReactElement {
   const {clock} = useServices();
   const {catalog} = useContent();
-  const {fontScale} = useWindowLayout();
+  const {hasLargeText} = useWindowLayout();
   const {stats, results} = useAppStore(
     state => state.dataByProfileId[profile.id].progress,
   );
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const currentDate = formatCalendarDate(clock.getCurrentTime());
   const streakCount = getVisibleStreak(stats, currentDate);
-  const isStacked = fontScale >= STACKED_FONT_SCALE;
 
   const names = (
     <View>
@@ -66,7 +62,7 @@ export function ChildCard({
       <View style={styles.summary}>
         <View style={styles.identity}>
           <Avatar name={profile.name} hue={profile.avatarColor} size={56} />
-          <View style={styles.fill}>{!isStacked && names}</View>
+          <View style={styles.fill}>{!hasLargeText && names}</View>
           <IconButton
             icon="pencil"
             label={parentAreaStrings.formatEdit(profile.name)}
@@ -75,7 +71,7 @@ export function ChildCard({
             onPress={onEdit}
           />
         </View>
-        {isStacked && names}
+        {hasLargeText && names}
         <View style={styles.chips}>
           <StatChip
             kind="stars"
