@@ -113,7 +113,7 @@ function mixNote(samples: Float32Array, note: Note, timbre: Timbre): void {
   let phase = 0;
   for (let index = startIndex; index < getEndIndex(note); index++) {
     const seconds = (index - startIndex) / EFFECT_SAMPLE_RATE;
-    const attack = Math.min(1, seconds / ATTACK_SECONDS);
+    const attack = Math.min(1, seconds / ATTACK_SECONDS) ** 2;
     for (const {frequencyRatio, amplitude} of timbre) {
       const decay = Math.exp((-seconds * frequencyRatio) / note.decaySeconds);
       samples[index] +=

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
+import {listFiles} from './listFiles';
+import {writeFileAtomically} from './writeFileAtomically';
 
 const clipEntrySchema = v.object({
   /** A hash of everything that the clip was made from. */
@@ -19,11 +21,35 @@ export type ClipManifest = Map<string, ClipEntry>;
 const shardSchema = v.record(v.string(), clipEntrySchema);
 
 export function readClipManifest(directory: string): ClipManifest {
-  const fileNames = fs.existsSync(directory) ? fs.readdirSync(directory) : [];
   return new Map(
-    fileNames
+    listFiles(directory)
       .filter(fileName => fileName.endsWith('.json'))
       .map(fileName => fs.readFileSync(path.join(directory, fileName), 'utf8'))
       .flatMap(json => Object.entries(v.parse(shardSchema, JSON.parse(json)))),
   );
+}
+
+function getShardName(audioId: string): string {
+  return audioId.slice(0, 2);
+}
+
+/** Rewrites the files that hold `changedIds`. A file has one entry per line, which keeps diffs small. */
+export function writeClipManifest(
+  directory: string,
+  manifest: ClipManifest,
+  changedIds: string[],
+): void {
+  const audioIds = [...manifest.keys()];
+  for (const shardName of new Set(changedIds.map(getShardName))) {
+    const filePath = path.join(directory, `${shardName}.json`);
+    const rows = audioIds
+      .filter(audioId => audioId.startsWith(shardName))
+      .sort()
+      .map(audioId => `"${audioId}":${JSON.stringify(manifest.get(audioId))}`);
+    if (rows.length > 0) {
+      writeFileAtomically(filePath, `{\n${rows.join(',\n')}\n}\n`);
+    } else {
+      fs.rmSync(filePath, {force: true});
+    }
+  }
 }

@@ -5,7 +5,7 @@ const DEBIAN_PACKAGES = {
   festival: 'festival and festvox-us-slt-hts',
   ffmpeg: 'ffmpeg',
 };
-export type Program = keyof typeof DEBIAN_PACKAGES;
+type Program = keyof typeof DEBIAN_PACKAGES;
 
 /** Runs `program` to completion and returns its standard output. */
 export function runProgram(
@@ -35,12 +35,4 @@ export function runProgram(
     );
   }
   return stdout;
-}
-
-/** Throws an error that names `program` and its Debian package unless it runs. */
-export function assertProgramInstalled(
-  program: Program,
-  env: NodeJS.ProcessEnv = process.env,
-): void {
-  runProgram(program, [program === 'ffmpeg' ? '-version' : '--version'], {env});
 }

@@ -4,7 +4,7 @@ import {runProgram} from '../runProgram';
 import {withTemporaryDirectory} from '../withTemporaryDirectory';
 import {SAMPLE_RATE} from './samples';
 
-export type Mp3Format = {sampleRate: number; encoderArguments: string[]};
+type Mp3Format = {sampleRate: number; encoderArguments: string[]};
 
 function getRawFormatArguments(sampleRate: number): string[] {
   return ['-f', 'f32le', '-ar', String(sampleRate), '-ac', '1'];
