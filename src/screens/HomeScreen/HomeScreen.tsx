@@ -46,13 +46,12 @@ export function HomeScreen({
   const grade = route.params?.grade ?? profile.grade;
   const isBrowsing = grade !== profile.grade;
   const leaveHome = isBrowsing
-    ? () => navigation.replaceParams(undefined)
+    ? navigation.goBack
     : () => navigation.reset({routes: [{name: 'ProfilePicker'}]});
   return (
     <GradeLoader grade={grade} onBack={leaveHome}>
       {content => (
         <Home
-          key={grade}
           navigation={navigation}
           grade={grade}
           content={content}
