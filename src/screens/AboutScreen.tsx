@@ -6,6 +6,7 @@ import {AppText} from '../components/AppText';
 import {Card} from '../components/Card';
 import {Header} from '../components/Header';
 import {Screen} from '../components/Screen';
+import {useWindowLayout} from '../components/useWindowLayout';
 import {GRADES} from '../domain/grade';
 import {aboutStrings, welcomeStrings} from '../strings/adults';
 import {colors} from '../theme/colors';
@@ -16,7 +17,10 @@ import {Panes} from './layout/Panes';
 import {ScrollContent} from './layout/ScrollContent';
 import type {ScreenProps} from './routes';
 
+const SPRITE_SIZE = 64;
+
 export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
+  const {contentWidth} = useWindowLayout();
   return (
     <AdultsOnly>
       <Screen
@@ -31,7 +35,11 @@ export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
           <View style={styles.identity}>
             <View style={styles.sprites}>
               {GRADES.map(grade => (
-                <AssistantSprite key={grade} grade={grade} size={56} />
+                <AssistantSprite
+                  key={grade}
+                  grade={grade}
+                  size={Math.min(SPRITE_SIZE, contentWidth / GRADES.length)}
+                />
               ))}
             </View>
             <AppText variant="display">{welcomeStrings.appName}</AppText>

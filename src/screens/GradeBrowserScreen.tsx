@@ -27,7 +27,12 @@ const MINIMUM_CARD_WIDTH = 330;
 export function GradeBrowserScreen({
   navigation,
 }: ScreenProps<'GradeBrowser'>): ReactElement {
-  const {contentWidth} = useWindowLayout();
+  const {contentWidth, fontScale, isShort} = useWindowLayout();
+  const columnCount = getColumnCount(
+    contentWidth,
+    MINIMUM_CARD_WIDTH * fontScale,
+  );
+  const phoneSpriteSize = isShort ? 64 : 96;
   const {reportEvent} = useAssistant(null);
   const profile = useActiveProfile();
 
@@ -50,12 +55,13 @@ export function GradeBrowserScreen({
           onBack={navigation.goBack}
         />
       }>
-      <ScrollContent>
-        <Grid columnCount={getColumnCount(contentWidth, MINIMUM_CARD_WIDTH)}>
+      <ScrollContent contentContainerStyle={columnCount > 1 && styles.centered}>
+        <Grid columnCount={columnCount}>
           {GRADES.map(grade => (
             <GradeCard
               key={grade}
               grade={grade}
+              spriteSize={columnCount > 1 ? 128 : phoneSpriteSize}
               isOwnGrade={grade === profile.grade}
               onPress={() => openGrade(grade)}
             />
@@ -68,13 +74,19 @@ export function GradeBrowserScreen({
 
 interface GradeCardProps {
   grade: Grade;
+  spriteSize: number;
   isOwnGrade: boolean;
   onPress: () => void;
 }
 
-function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
+function GradeCard({
+  grade,
+  spriteSize,
+  isOwnGrade,
+  onPress,
+}: GradeCardProps): ReactElement {
   const {repository} = useContent();
-  const {hasLargeText, isShort} = useWindowLayout();
+  const {hasLargeText} = useWindowLayout();
   const content = useResource(repository.getGradeResource(grade));
   const hue = gradeHues[grade];
   return (
@@ -91,7 +103,7 @@ function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
       contentStyle={[styles.content, !hasLargeText && styles.row]}>
       <AssistantSprite
         grade={grade}
-        size={isShort ? 72 : 100}
+        size={spriteSize}
         pose={isOwnGrade ? 'greet' : 'idle'}
       />
       <View style={[styles.texts, !hasLargeText && styles.fill]}>
@@ -115,6 +127,7 @@ function GradeCard({grade, isOwnGrade, onPress}: GradeCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  centered: {justifyContent: 'center'},
   card: {flexGrow: 1},
   content: {
     gap: spacing.md,

@@ -23,16 +23,19 @@ import {commonStrings, gradeNames} from '../strings/common';
 import {colors, hues, MUTED_SURFACE} from '../theme/colors';
 import {radii, spacing} from '../theme/layout';
 import {getColumnCount, Grid} from './layout/Grid';
+import {usePaneLayout} from './layout/Panes';
 import {ScrollContent} from './layout/ScrollContent';
 import type {ScreenProps} from './routes';
 
 const MINIMUM_CARD_WIDTH = 134;
 const MAXIMUM_COLUMN_COUNT = 4;
+const SPRITE_SIZE = 64;
 
 export function ProfilePickerScreen({
   navigation,
 }: ScreenProps<'ProfilePicker'>): ReactElement {
   const {contentWidth, fontScale} = useWindowLayout();
+  const {isSideBySide: isWide} = usePaneLayout();
   const {reportEvent} = useAssistant(null);
   const profiles = useAppStore(state => state.profiles);
   const selectProfile = useAppStore(state => state.selectProfile);
@@ -80,7 +83,7 @@ export function ProfilePickerScreen({
         />
       }>
       {hasProfiles ? (
-        <ScrollContent>
+        <ScrollContent contentContainerStyle={isWide && styles.centered}>
           <Grid
             columnCount={Math.min(
               MAXIMUM_COLUMN_COUNT,
@@ -90,6 +93,7 @@ export function ProfilePickerScreen({
               <ProfileCard
                 key={profile.id}
                 profile={profile}
+                avatarSize={isWide ? 116 : 88}
                 onPress={() => openHome(profile.id)}
               />
             ))}
@@ -110,10 +114,15 @@ export function ProfilePickerScreen({
 
 interface ProfileCardProps {
   profile: Profile;
+  avatarSize: number;
   onPress: () => void;
 }
 
-function ProfileCard({profile, onPress}: ProfileCardProps): ReactElement {
+function ProfileCard({
+  profile,
+  avatarSize,
+  onPress,
+}: ProfileCardProps): ReactElement {
   const {clock} = useServices();
   const stats = useAppStore(
     state => state.dataByProfileId[profile.id].progress.stats,
@@ -134,9 +143,13 @@ function ProfileCard({profile, onPress}: ProfileCardProps): ReactElement {
       style={styles.card}
       contentStyle={styles.cardContent}>
       <View style={styles.portrait}>
-        <Avatar name={profile.name} hue={profile.avatarColor} size={88} />
+        <Avatar
+          name={profile.name}
+          hue={profile.avatarColor}
+          size={avatarSize}
+        />
         <View style={styles.sprite}>
-          <AssistantSprite grade={profile.grade} size={60} />
+          <AssistantSprite grade={profile.grade} size={SPRITE_SIZE} />
         </View>
       </View>
       <View style={styles.names}>
@@ -185,9 +198,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
-  portrait: {marginBottom: spacing.xs},
-  sprite: {position: 'absolute', right: -24, bottom: -8},
-  names: {flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center'},
+  portrait: {paddingRight: SPRITE_SIZE / 2, paddingBottom: spacing.sm},
+  sprite: {position: 'absolute', right: -6, bottom: 0},
+  names: {flexGrow: 1, alignSelf: 'stretch'},
   name: {fontSize: 19, lineHeight: 24},
   newProfile: {
     justifyContent: 'center',
@@ -200,6 +213,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  centered: {justifyContent: 'center'},
   empty: {alignItems: 'center', justifyContent: 'center'},
   emptyCard: {width: 220},
 });

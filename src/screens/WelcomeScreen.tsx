@@ -12,14 +12,28 @@ import {colors, hues} from '../theme/colors';
 import {COLUMN_MAXIMUM_WIDTH, spacing} from '../theme/layout';
 import type {ScreenProps} from './routes';
 
-const SPRITE_HEIGHT_RATIO = 0.125;
+const PHONE_SPRITE_SIZE = 96;
+const TABLET_SPRITE_SIZE = 160;
 
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const insets = useSafeAreaInsets();
-  const {hasTwoPanes} = useWindowLayout();
+  const {hasTwoPanes, hasLargeText} = useWindowLayout();
+  const textAlign = hasTwoPanes ? 'center' : 'left';
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
+  // With large text a pinned button would hide the privacy notice.
+  const footer = (
+    <View style={sideInsets}>
+      <View style={styles.footer}>
+        <Button
+          label={welcomeStrings.createFirstProfile}
+          hue="pink"
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
+      </View>
+    </View>
+  );
   return (
     <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
@@ -29,11 +43,16 @@ export function WelcomeScreen({
             {welcomeStrings.features.map(({imageId, title, detail}) => (
               <View
                 key={title}
-                style={[styles.feature, hasTwoPanes && styles.fill]}>
-                <Picture imageId={imageId} size={48} />
-                <View style={styles.fill}>
-                  <AppText variant="label">{title}</AppText>
-                  <AppText variant="caption" color={colors.secondaryText}>
+                style={[styles.feature, hasTwoPanes && styles.featureColumn]}>
+                <Picture imageId={imageId} size={hasTwoPanes ? 80 : 48} />
+                <View style={styles.featureTexts}>
+                  <AppText variant="label" align={textAlign}>
+                    {title}
+                  </AppText>
+                  <AppText
+                    variant="caption"
+                    color={colors.secondaryText}
+                    align={textAlign}>
                     {detail}
                   </AppText>
                 </View>
@@ -41,26 +60,17 @@ export function WelcomeScreen({
             ))}
           </View>
         </View>
+        {hasLargeText && footer}
       </ScrollView>
-      <View style={sideInsets}>
-        <View style={styles.footer}>
-          <Button
-            label={welcomeStrings.createFirstProfile}
-            hue="pink"
-            onPress={() => navigation.navigate('ProfileEditor')}
-          />
-        </View>
-      </View>
+      {!hasLargeText && footer}
     </View>
   );
 }
 
 function Banner(): ReactElement {
-  const {contentWidth, contentHeight, isShort, hasTwoPanes} = useWindowLayout();
-  const size = Math.min(
-    contentWidth / 3,
-    contentHeight * SPRITE_HEIGHT_RATIO * (hasTwoPanes ? 1.5 : 1),
-  );
+  const {contentWidth, isShort, hasTwoPanes} = useWindowLayout();
+  const isTablet = contentWidth > COLUMN_MAXIMUM_WIDTH && !isShort;
+  const size = isTablet ? TABLET_SPRITE_SIZE : PHONE_SPRITE_SIZE;
   return (
     <HeaderPanel
       backgroundColor={hues.pink.base}
@@ -76,13 +86,14 @@ function Banner(): ReactElement {
           color={colors.textOnBase}
           align="center"
           allowFontScaling={false}
-          style={styles.appName}>
+          style={isTablet ? styles.largeAppName : styles.appName}>
           {welcomeStrings.appName}
         </AppText>
         <AppText
           variant="bodyStrong"
           color={colors.textOnBase}
           align="center"
+          maxFontSizeMultiplier={1.4}
           style={styles.tagline}>
           {welcomeStrings.tagline}
         </AppText>
@@ -90,12 +101,12 @@ function Banner(): ReactElement {
       <View>
         <View style={styles.spriteRow}>
           <AssistantSprite grade={1} size={size} pose="greet" isAnimated />
-          <AssistantSprite grade={2} size={size} pose="celebrate" isAnimated />
+          <AssistantSprite grade={2} size={size} pose="encourage" isAnimated />
         </View>
-        <View style={[styles.spriteRow, {marginTop: -size * 0.14}]}>
+        <View style={[styles.spriteRow, {marginTop: -size * 0.1}]}>
           <AssistantSprite grade={3} size={size} isAnimated />
           <AssistantSprite grade={0} size={size} pose="greet" isAnimated />
-          <AssistantSprite grade={4} size={size} pose="encourage" isAnimated />
+          <AssistantSprite grade={4} size={size} isAnimated />
         </View>
       </View>
     </HeaderPanel>
@@ -109,6 +120,7 @@ const styles = StyleSheet.create({
   tallBanner: {paddingTop: 48, paddingBottom: spacing.xl},
   bannerRow: {flexDirection: 'row', justifyContent: 'space-evenly'},
   appName: {fontSize: 56, lineHeight: 72},
+  largeAppName: {fontSize: 84, lineHeight: 108},
   tagline: {fontSize: 19, lineHeight: 25},
   spriteRow: {flexDirection: 'row', justifyContent: 'center'},
   body: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
@@ -120,7 +132,8 @@ const styles = StyleSheet.create({
   },
   featureRow: {flexDirection: 'row', maxWidth: '100%'},
   feature: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
+  featureColumn: {flex: 1, flexDirection: 'column'},
+  featureTexts: {flexShrink: 1},
   footer: {
     width: '100%',
     maxWidth: COLUMN_MAXIMUM_WIDTH,

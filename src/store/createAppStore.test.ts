@@ -20,6 +20,9 @@ const createStorage = (seeds = [ana, matei]) =>
   createMemoryStorage(createStorageEntries(seeds, {lastProfileId: 'ana'}));
 const question = {leftFactor: 6, rightFactor: 7};
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('launch', () => {
   it.each([
     ['Welcome without a profiles key', createMemoryStorage(), 'Welcome'],

@@ -1,4 +1,5 @@
 import {
+  GATE_LOCK_DURATION_MS,
   getGateAnswer,
   getRemainingLockMs,
   NO_GATE_ATTEMPTS,
@@ -8,24 +9,37 @@ import type {Clock} from '../services/types';
 import {commitChanges, type AppStore, type GateActions} from './appState';
 
 export function createGateActions(store: AppStore, clock: Clock): GateActions {
+  // A timer is unaffected by clock changes, and runs while the gate is off screen.
+  let lockTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function endGateLock(): void {
+    clearTimeout(lockTimer);
+    commitChanges(store, {gateAttempts: NO_GATE_ATTEMPTS});
+  }
+
   return {
     answerGateQuestion(question, answer) {
-      const {gateAttempts} = store.getState();
+      const previousAttempts = store.getState().gateAttempts;
       const currentTime = clock.getCurrentTime();
-      if (getRemainingLockMs(gateAttempts, currentTime) > 0) {
+      if (getRemainingLockMs(previousAttempts, currentTime) > 0) {
         return;
       }
-      commitChanges(
-        store,
-        answer === getGateAnswer(question)
-          ? {gateAttempts: NO_GATE_ATTEMPTS, isGateOpen: true}
-          : {gateAttempts: recordWrongAnswer(gateAttempts, currentTime)},
-      );
+      clearTimeout(lockTimer);
+      if (answer === getGateAnswer(question)) {
+        commitChanges(store, {
+          gateAttempts: NO_GATE_ATTEMPTS,
+          isGateOpen: true,
+        });
+        return;
+      }
+      const gateAttempts = recordWrongAnswer(previousAttempts, currentTime);
+      if (gateAttempts.lockedAtMs !== null) {
+        lockTimer = setTimeout(endGateLock, GATE_LOCK_DURATION_MS);
+      }
+      commitChanges(store, {gateAttempts});
     },
 
-    endGateLock() {
-      commitChanges(store, {gateAttempts: NO_GATE_ATTEMPTS});
-    },
+    endGateLock,
 
     closeGate() {
       store.setState({isGateOpen: false});

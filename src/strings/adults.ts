@@ -58,7 +58,7 @@ export const gradeBrowserStrings = {
 export const gateStrings = {
   title: 'Doar pentru adulți',
   instruction: 'Scrieți rezultatul ca să continuați.',
-  wrongAnswer: 'Răspuns greșit. Încercați cu această înmulțire.',
+  wrongAnswer: 'Răspuns greșit. Iată altă înmulțire.',
   erase: 'Șterge ultima cifră',
   submit: 'Confirmă',
   lockReason: 'Trei răspunsuri au fost greșite.',
@@ -66,7 +66,8 @@ export const gateStrings = {
     digits === '' ? 'Răspuns necompletat' : `Răspuns: ${digits}`,
   formatRemainingAttempts: (count: number): string =>
     `Mai aveți ${formatCount(count, 'încercare', 'încercări')}`,
-  formatLockTime: (seconds: number): string => `Mai așteptați ${seconds} s`,
+  formatLockTime: (seconds: number): string =>
+    `Mai așteptați ${seconds}\u00a0s`,
 };
 
 const colorNames: Record<Hue, string> = {
@@ -91,15 +92,15 @@ export const editorStrings = {
   narrator: 'Citește cu voce tare',
   save: 'Salvează',
   deleteProfile: 'Șterge profilul',
-  deleteWarning:
-    'Tot progresul va fi șters: stelele, punctele XP și zilele la rând. Nu îl veți putea recupera.',
-  confirmDelete: 'Șterge definitiv',
-  cancelDelete: 'Păstrează profilul',
+  deleteTitle: 'Ștergeți profilul?',
+  confirmDelete: 'Șterge',
+  cancelDelete: 'Păstrează',
   discardTitle: 'Ieșiți fără să salvați?',
-  discardWarning: 'Modificările făcute în acest profil se vor pierde.',
-  confirmDiscard: 'Ieși fără salvare',
-  cancelDiscard: 'Continuă editarea',
-  formatDeleteTitle: (name: string): string => `Ștergeți profilul „${name}”?`,
+  discardWarning: 'Modificările se vor pierde.',
+  confirmDiscard: 'Ieși',
+  cancelDiscard: 'Rămâi',
+  formatDeleteWarning: (name: string): string =>
+    `Tot progresul va fi șters definitiv: stelele, punctele XP și zilele la rând din profilul „${name}”.`,
   formatNameError: (error: ProfileNameError, name: string): string =>
     ({
       empty: 'Scrieți un nume cu cel puțin o literă sau o cifră.',
@@ -141,7 +142,7 @@ const options: Record<keyof ProfileOptions, {label: string; detail: string}> = {
   },
   religionHidden: {
     label: 'Ascunde Religia',
-    detail: 'La școală, această materie este opțională.',
+    detail: 'La școală, este o materie opțională.',
   },
 };
 
@@ -165,16 +166,15 @@ export const parentAreaStrings = {
   optionsTitle: 'Opțiuni',
   options,
   reset: 'Resetează progresul',
-  resetWarning:
-    'Stelele, punctele XP și zilele la rând vor fi șterse definitiv. Profilul rămâne.',
-  confirmReset: 'Resetează definitiv',
-  cancelReset: 'Păstrează progresul',
+  resetTitle: 'Resetați progresul?',
+  confirmReset: 'Resetează',
+  cancelReset: 'Păstrează',
   sound: 'Sunet',
   narratorRate: 'Viteza vocii',
   narratorRateHint: 'Atingeți o viteză ca să o ascultați.',
   rateNames,
   soundEffects: 'Efecte sonore',
-  about: 'Despre și confidențialitate',
+  about: 'Despre aplicație',
   saveFailed: 'Progresul nu a putut fi salvat.',
   saveFailedAdvice:
     'Eliberați spațiu pe dispozitiv înainte să închideți aplicația.',
@@ -196,14 +196,14 @@ export const parentAreaStrings = {
   formatScore: (score: number): string => `ultimul scor: ${score} din 100`,
   formatCompletedCount: (completedCount: number, lessonCount: number): string =>
     `${completedCount} din ${lessonCount}`,
-  formatResetTitle: (name: string): string =>
-    `Resetați progresul profilului „${name}”?`,
+  formatResetWarning: (name: string): string =>
+    `Stelele, punctele XP și zilele la rând vor fi șterse definitiv. Profilul „${name}” rămâne.`,
 };
 
 export const aboutStrings = {
   title: 'Despre',
   formatVersion: (version: string): string => `Versiunea ${version}`,
-  privacyTitle: 'Confidențialitate',
+  privacyTitle: 'Protecția datelor',
   privacy: [
     {
       title: 'Totul rămâne pe acest dispozitiv',

@@ -87,7 +87,7 @@ describe('acceptance checks', () => {
 
     await openProfileEditor('Ana');
     await pressButton('Șterge profilul');
-    await pressButton('Șterge definitiv');
+    await pressButton('Șterge');
     await pressButton('Adaugă un profil');
     typeName('Ana');
     await pressControl('radio', 'Clasa I');

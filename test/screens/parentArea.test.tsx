@@ -71,7 +71,7 @@ describe('the card of a child', () => {
   it('resets the progress after a confirmation', async () => {
     await renderParentArea();
     await pressButton('Resetează progresul');
-    await pressButton('Resetează definitiv');
+    await pressButton('Resetează');
     for (const label of ['0 stele', '0 XP', '0 zile la rând']) {
       expect(screen.getByLabelText(label)).toBeVisible();
     }
@@ -80,7 +80,7 @@ describe('the card of a child', () => {
   it('keeps the progress when the reset is cancelled', async () => {
     await renderParentArea();
     await pressButton('Resetează progresul');
-    await pressButton('Păstrează progresul');
+    await pressButton('Păstrează');
     expect(screen.getByLabelText('140 XP')).toBeVisible();
   });
 });
@@ -196,7 +196,7 @@ describe('storage failures', () => {
 describe('About', () => {
   beforeEach(async () => {
     await renderParentArea();
-    await pressButton('Despre și confidențialitate');
+    await pressButton('Despre aplicație');
   });
 
   it('shows the version', () => {

@@ -99,6 +99,17 @@ describe('the lock', () => {
     },
   );
 
+  it('ends on time when the clock is set back on another screen', async () => {
+    await renderApp({profiles});
+    await lockGate();
+    await pressButton('Înapoi');
+    await advanceTime(20_000);
+    jest.setSystemTime(Date.now() - 15_000);
+    await advanceTime(10_000);
+    await openGateScreen();
+    expect(queryLockTime()).toBeNull();
+  });
+
   it('accepts a correct answer after it ends', async () => {
     await renderApp({profiles});
     await lockGate();
@@ -145,7 +156,7 @@ describe('the gate', () => {
     await openProfileEditor('Ana');
     await pressButton('Șterge profilul');
     await backgroundApp();
-    expect(screen.queryByText('Șterge definitiv')).toBeNull();
+    expect(screen.queryByText('Șterge')).toBeNull();
   });
 
   it('cannot be skipped by going back from a closed editor', async () => {

@@ -109,7 +109,7 @@ describe('the editor', () => {
     await openNewProfile();
     typeName('Ilinca');
     await pressButton('Înapoi');
-    await pressButton('Continuă editarea');
+    await pressButton('Rămâi');
     expect(screen.getByDisplayValue('Ilinca')).toBeVisible();
   });
 
@@ -117,7 +117,7 @@ describe('the editor', () => {
     await openNewProfile();
     typeName('Ilinca');
     await pressButton('Înapoi');
-    await pressButton('Ieși fără salvare');
+    await pressButton('Ieși');
     expect(screen.getAllByRole('button', {name: /, Clasa/})).toHaveLength(2);
   });
 
@@ -132,7 +132,7 @@ describe('the editor', () => {
     await renderApp({profiles});
     await openProfileEditor('Ana');
     await pressButton('Șterge profilul');
-    await pressButton('Păstrează profilul');
+    await pressButton('Păstrează');
     await pressButton('Înapoi');
     expect(queryButton('Editează profilul Ana')).toBeVisible();
   });
@@ -142,7 +142,7 @@ describe('the editor', () => {
     await openProfileEditor('Ana');
     typeName('Anca');
     await pressButton('Șterge profilul');
-    await pressButton('Șterge definitiv');
+    await pressButton('Șterge');
     expect(screen.getAllByLabelText(/^Editează profilul/)).toHaveLength(1);
   });
 });

@@ -39,8 +39,8 @@ export function ChildOptions({profile}: {profile: Profile}): ReactElement {
       {isConfirmingReset && (
         <ConfirmationDialog
           imageId="counterclockwise_arrows_button"
-          title={parentAreaStrings.formatResetTitle(profile.name)}
-          warning={parentAreaStrings.resetWarning}
+          title={parentAreaStrings.resetTitle}
+          warning={parentAreaStrings.formatResetWarning(profile.name)}
           confirmLabel={parentAreaStrings.confirmReset}
           cancelLabel={parentAreaStrings.cancelReset}
           onConfirm={confirmReset}

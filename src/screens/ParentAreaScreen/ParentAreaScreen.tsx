@@ -23,36 +23,30 @@ export function ParentAreaScreen({
   const profiles = useAppStore(state => state.profiles);
   const activeProfile = useAppStore(getActiveProfile);
 
-  const childSection = (
-    <Section title={parentAreaStrings.children} variant="heading">
-      {profiles.length === 0 && (
-        <AppText color={colors.secondaryText}>
-          {parentAreaStrings.noProfiles}
-        </AppText>
-      )}
-      {profiles.map(profile => (
-        <ChildCard
-          key={profile.id}
-          profile={profile}
-          isInitiallyExpanded={profile === activeProfile}
-          onEdit={() =>
-            navigation.navigate('ProfileEditor', {profileId: profile.id})
-          }
-        />
-      ))}
-      {profiles.length < MAXIMUM_PROFILE_COUNT ? (
-        <Button
-          label={parentAreaStrings.addProfile}
-          icon="plus"
-          onPress={() => navigation.navigate('ProfileEditor')}
-        />
-      ) : (
-        <AppText variant="caption" color={colors.secondaryText} align="center">
-          {parentAreaStrings.profileLimit}
-        </AppText>
-      )}
-    </Section>
-  );
+  const childCards = profiles.map(profile => (
+    <ChildCard
+      key={profile.id}
+      profile={profile}
+      isInitiallyExpanded={profile === activeProfile}
+      onEdit={() =>
+        navigation.navigate('ProfileEditor', {profileId: profile.id})
+      }
+    />
+  ));
+  const firstPaneCardCount = Math.ceil(profiles.length / 2);
+
+  const addProfileControl =
+    profiles.length < MAXIMUM_PROFILE_COUNT ? (
+      <Button
+        label={parentAreaStrings.addProfile}
+        icon="plus"
+        onPress={() => navigation.navigate('ProfileEditor')}
+      />
+    ) : (
+      <AppText variant="caption" color={colors.secondaryText} align="center">
+        {parentAreaStrings.profileLimit}
+      </AppText>
+    );
 
   return (
     <AdultsOnly>
@@ -66,19 +60,31 @@ export function ParentAreaScreen({
         }>
         <ScrollContent>
           <StorageNotices />
-          <Panes
-            first={childSection}
-            second={
-              <>
-                <SoundSettings />
-                <Button
-                  label={parentAreaStrings.about}
-                  icon="shield-check-outline"
-                  onPress={() => navigation.navigate('About')}
-                />
-              </>
-            }
-          />
+          <Section title={parentAreaStrings.children} variant="heading">
+            <Panes
+              first={
+                profiles.length === 0 ? (
+                  <AppText color={colors.secondaryText}>
+                    {parentAreaStrings.noProfiles}
+                  </AppText>
+                ) : (
+                  childCards.slice(0, firstPaneCardCount)
+                )
+              }
+              second={
+                <>
+                  {childCards.slice(firstPaneCardCount)}
+                  {addProfileControl}
+                  <SoundSettings />
+                  <Button
+                    label={parentAreaStrings.about}
+                    icon="shield-check-outline"
+                    onPress={() => navigation.navigate('About')}
+                  />
+                </>
+              }
+            />
+          </Section>
         </ScrollContent>
       </Screen>
     </AdultsOnly>

@@ -11,6 +11,7 @@ import {getColumnCount, Grid} from '../layout/Grid';
 import {usePaneLayout} from '../layout/Panes';
 
 const MINIMUM_CARD_WIDTH = 98;
+const MAXIMUM_COLUMN_COUNT = 3;
 
 interface GradeFieldProps {
   selectedGrade: Grade;
@@ -21,19 +22,15 @@ export function GradeField({
   selectedGrade,
   onSelect,
 }: GradeFieldProps): ReactElement {
-  const {fontScale, isShort} = useWindowLayout();
-  const {paneWidth} = usePaneLayout();
+  const {fontScale} = useWindowLayout();
+  const {isSideBySide, paneWidth} = usePaneLayout();
   const columnCount = getColumnCount(paneWidth, MINIMUM_CARD_WIDTH * fontScale);
   return (
     <Section title={editorStrings.grade}>
       <Grid
         role="radiogroup"
         aria-label={editorStrings.grade}
-        columnCount={
-          columnCount >= GRADES.length
-            ? GRADES.length
-            : Math.min(columnCount, 3)
-        }>
+        columnCount={Math.min(columnCount, MAXIMUM_COLUMN_COUNT)}>
         {GRADES.map(grade => (
           <RadioCard
             key={grade}
@@ -42,7 +39,7 @@ export function GradeField({
             onSelect={() => onSelect(grade)}>
             <AssistantSprite
               grade={grade}
-              size={isShort ? 48 : 64}
+              size={isSideBySide ? 96 : 64}
               pose={grade === selectedGrade ? 'greet' : 'idle'}
             />
             <AppText variant="captionStrong" align="center">

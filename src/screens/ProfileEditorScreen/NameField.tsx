@@ -37,7 +37,14 @@ export function NameField({
   return (
     <View style={styles.row}>
       {paneWidth / fontScale >= AVATAR_MINIMUM_WIDTH && (
-        <Avatar name={name} hue={avatarColor} size={78} />
+        <View style={styles.avatar}>
+          <Avatar name={name} hue={avatarColor} size={78} />
+          {name.trim() === '' && (
+            <View style={styles.placeholder}>
+              <Icon name="account" size={44} color={colors.textOnBase} />
+            </View>
+          )}
+        </View>
       )}
       <View style={styles.field}>
         <View style={styles.labelRow}>
@@ -87,6 +94,12 @@ export function NameField({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
+  avatar: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  placeholder: {position: 'absolute'},
   field: {flex: 1, gap: spacing.xs},
   labelRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   fill: {flex: 1},

@@ -25,7 +25,7 @@ import {COLUMN_MAXIMUM_WIDTH, spacing} from '../../theme/layout';
 import {ConfirmationDialog} from '../adults/ConfirmationDialog';
 import {SwitchRow} from '../adults/SwitchRow';
 import {TextButton} from '../adults/TextButton';
-import {Panes} from '../layout/Panes';
+import {Panes, usePaneLayout} from '../layout/Panes';
 import {ScrollContent} from '../layout/ScrollContent';
 import {ColorField} from './ColorField';
 import {GradeField} from './GradeField';
@@ -57,8 +57,9 @@ export function ProfileForm({
   const profiles = useAppStore(state => state.profiles);
   const scrollView = useRef<ScrollView>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const {isSideBySide} = usePaneLayout();
   const isButtonPinned =
-    contentHeight / fontScale >= PINNED_BUTTON_MINIMUM_HEIGHT;
+    !isSideBySide && contentHeight / fontScale >= PINNED_BUTTON_MINIMUM_HEIGHT;
 
   const nameError = validateProfileName(
     draft.name,
@@ -167,8 +168,8 @@ function DeleteButton({name, onConfirm}: DeleteButtonProps): ReactElement {
       {isConfirming && (
         <ConfirmationDialog
           imageId="wastebasket"
-          title={editorStrings.formatDeleteTitle(name)}
-          warning={editorStrings.deleteWarning}
+          title={editorStrings.deleteTitle}
+          warning={editorStrings.formatDeleteWarning(name)}
           confirmLabel={editorStrings.confirmDelete}
           cancelLabel={editorStrings.cancelDelete}
           onConfirm={onConfirm}

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Dialog} from '../../components/Dialog';
 import {Picture} from '../../components/Picture';
+import {useWindowLayout} from '../../components/useWindowLayout';
 import {colors} from '../../theme/colors';
 
 interface ConfirmationDialogProps {
@@ -24,20 +26,29 @@ export function ConfirmationDialog({
   onConfirm,
   onCancel,
 }: ConfirmationDialogProps): ReactElement {
+  const {hasLargeText} = useWindowLayout();
   return (
     <Dialog
       title={title}
       illustration={
-        imageId !== undefined && <Picture imageId={imageId} size={80} />
+        imageId !== undefined &&
+        !hasLargeText && <Picture imageId={imageId} size={80} />
       }
       onDismiss={onCancel}
       buttons={[
         {label: confirmLabel, hue: 'red', onPress: onConfirm},
         {label: cancelLabel, onPress: onCancel},
       ]}>
-      <AppText color={colors.secondaryText} align="center">
+      <AppText
+        color={colors.secondaryText}
+        align="center"
+        style={styles.warning}>
         {warning}
       </AppText>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: {alignSelf: 'stretch'},
+});

@@ -27,6 +27,7 @@ export function GateQuestionView({
     <>
       <AppText
         aria-live="polite"
+        maxFontSizeMultiplier={1.5}
         color={hasWrongAnswer ? hues.orange.dark : colors.secondaryText}
         align="center">
         {hasWrongAnswer ? gateStrings.wrongAnswer : gateStrings.instruction}

@@ -43,12 +43,20 @@ export function LockCountdown(): ReactElement {
   return (
     <>
       <Picture imageId="hourglass_not_done" size={isShort ? 64 : 96} />
-      <AppText role="timer" variant="title" align="center">
+      <AppText
+        role="timer"
+        variant="title"
+        maxFontSizeMultiplier={1.25}
+        align="center">
         {gateStrings.formatLockTime(
           Math.max(1, Math.ceil(remainingMs / TICK_MS)),
         )}
       </AppText>
-      <AppText role="alert" color={colors.secondaryText} align="center">
+      <AppText
+        role="alert"
+        maxFontSizeMultiplier={1.5}
+        color={colors.secondaryText}
+        align="center">
         {gateStrings.lockReason}
       </AppText>
     </>

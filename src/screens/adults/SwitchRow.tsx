@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: MINIMUM_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
   },
   pressed: {opacity: 0.7},
   texts: {flex: 1},
