@@ -6,17 +6,13 @@ import {useScreenReaderEnabled} from '../components/useScreenReaderEnabled';
 import type {Point} from '../domain/content/glyph';
 import {getNextStrokeIndex} from '../domain/exercises/trace';
 import {exerciseStrings} from '../strings/exercises';
-import {colors, hues} from '../theme/colors';
+import {colors} from '../theme/colors';
 import {EDGE_DEPTH, MINIMUM_TOUCH_SIZE} from '../theme/layout';
 import {getTileGap, type LayoutBox} from './layout/geometry';
 import {useLayoutBox} from './layout/useLayoutBox';
 import {GestureHand} from './shared/GestureHand';
 import {StatusFrame} from './shared/StatusFrame';
-import {
-  getAnswerStatus,
-  getStatusSurface,
-  statusAppearances,
-} from './shared/tileStatus';
+import {getAnswerStatus, getStatusSurface} from './shared/tileStatus';
 import {useAnswerReport} from './shared/useAnswerReport';
 import {useRetryReset} from './shared/useRetryReset';
 import {StrokeButtons} from './trace/StrokeButtons';
@@ -106,7 +102,7 @@ export function TraceExercise(props: ExerciseProps<'trace'>): ReactElement {
             template={exercise.payload}
             side={side}
             strokes={phase === 'answerShown' ? strokePaths : drawnStrokes}
-            inkColor={hues[statusAppearances[status]?.hue ?? 'pink'].base}
+            status={status}
             isEnabled={isAnswering}
             onStrokeStart={() => {
               setDemonstrationKey(0);

@@ -15,6 +15,7 @@ import {
 import {
   createItemLayout,
   getLegibility,
+  hasAnyFigure,
   hasIllustration,
   measureTileHeight,
   type ItemLayout,
@@ -60,9 +61,7 @@ function getMaximumRowHeight(items: readonly Item[]): number {
 }
 
 function getLegibleTileHeight(items: readonly Item[]): number {
-  return items.some(item => item.figure !== undefined)
-    ? MINIMUM_FIGURE_TILE_HEIGHT
-    : MINIMUM_ANSWER_SIZE;
+  return hasAnyFigure(items) ? MINIMUM_FIGURE_TILE_HEIGHT : MINIMUM_ANSWER_SIZE;
 }
 
 /** Returns the tray with the fewest rows that fits below the rows at `rowHeight`, or null. */

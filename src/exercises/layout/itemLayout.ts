@@ -31,15 +31,21 @@ const VERTICAL_INSET = 2 * OUTLINE_WIDTH + EDGE_DEPTH;
 
 const MINIMUM_ILLUSTRATION_SIZE = 36;
 const MAXIMUM_PICTURE_SIZE = 150;
+const MAXIMUM_ROW_PICTURE_SIZE = 76;
+const ROW_PICTURE_MARGIN = 16;
 /** The share of a tile that an illustration or an enlarged label fills; the rest is margin. */
 const FILL_RATIO = 0.84;
-const CAPTION_FONT_SIZE = 22;
+const CAPTION_FONT_SIZE = 23;
 const WORD_FONT_SIZE = 28;
 const SYMBOL_FONT_SIZE = 44;
 const MAXIMUM_SYMBOL_LENGTH = 3;
 
 export function hasIllustration({imageId, figure}: Illustration): boolean {
   return imageId !== undefined || figure !== undefined;
+}
+
+export function hasAnyFigure(items: readonly Item[]): boolean {
+  return items.some(item => item.figure !== undefined);
 }
 
 export function getAspectRatio({figure}: Illustration): number {
@@ -107,7 +113,7 @@ function limitIllustrationSize(
   items: readonly Item[],
   {width, height}: Size,
 ): Size {
-  const hasFigure = items.some(item => item.figure !== undefined);
+  const hasFigure = hasAnyFigure(items);
   return {
     width,
     height: hasFigure ? height : Math.min(height, MAXIMUM_PICTURE_SIZE),
@@ -178,7 +184,11 @@ function createRowLayout(
 ): ItemLayout {
   const labels = getLabels(items);
   const sharedWidth = inner.width - ILLUSTRATION_GAP;
-  const height = inner.height * FILL_RATIO;
+  const hasFigure = hasAnyFigure(items);
+  const height = Math.min(
+    inner.height * FILL_RATIO,
+    hasFigure ? Infinity : MAXIMUM_ROW_PICTURE_SIZE,
+  );
   const singleLineWidth = Math.max(
     ...labels.map(label =>
       measureTextWidth(label, LESSON_FONT_SIZE * fontScale),
@@ -188,14 +198,14 @@ function createRowLayout(
     Math.floor(sharedWidth - singleLineWidth),
     MINIMUM_ILLUSTRATION_SIZE,
     Math.min(
-      height * Math.max(...items.map(getAspectRatio)),
+      height * Math.max(...items.map(getAspectRatio)) + ROW_PICTURE_MARGIN,
       sharedWidth * 0.6,
     ),
   );
   const labelSize = {width: sharedWidth - width, height: inner.height};
   return {
     direction: 'row',
-    fontSize: fitLabels(labels, labelSize, CAPTION_FONT_SIZE, fontScale),
+    fontSize: fitLabels(labels, labelSize, WORD_FONT_SIZE, fontScale),
     illustrationSize: {width, height},
     minimumTileHeight:
       measureMinimumLabelsHeight(labels, labelSize.width, fontScale) +

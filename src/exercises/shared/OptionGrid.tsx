@@ -40,12 +40,18 @@ export function OptionGrid({
     <View role="radiogroup" style={{height: grid.height}}>
       {displayOrder.map((optionIndex, position) => {
         const item = exercise.payload.options[optionIndex];
+        const state = selection.getOptionState(optionIndex);
+        const hasSpeaker =
+          hasSpeakerRoom &&
+          state.status === 'plain' &&
+          hasIllustration(item) &&
+          item.audioId !== undefined;
         return (
           <Tile
             key={optionIndex}
             role="radio"
             label={getItemName(item)}
-            {...selection.getOptionState(optionIndex)}
+            {...state}
             isSpoken={isItemSpoken(item, spokenAudioId)}
             onPress={() => {
               selection.selectOption(optionIndex);
@@ -67,17 +73,15 @@ export function OptionGrid({
                 isLabelHidden={areLabelsHidden}
               />
             )}
-            {hasSpeakerRoom &&
-              hasIllustration(item) &&
-              item.audioId !== undefined && (
-                <View style={styles.speaker}>
-                  <Icon
-                    name="volume-medium"
-                    size={20}
-                    color={colors.secondaryText}
-                  />
-                </View>
-              )}
+            {hasSpeaker && (
+              <View style={styles.speaker}>
+                <Icon
+                  name="volume-medium"
+                  size={20}
+                  color={colors.secondaryText}
+                />
+              </View>
+            )}
           </Tile>
         );
       })}
@@ -88,5 +92,5 @@ export function OptionGrid({
 
 const styles = StyleSheet.create({
   soundOnly: {alignItems: 'center'},
-  speaker: {position: 'absolute', top: spacing.sm, left: spacing.sm},
+  speaker: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

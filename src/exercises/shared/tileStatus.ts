@@ -25,7 +25,7 @@ interface StatusAppearance {
 
 export const statusAppearances: Partial<Record<TileStatus, StatusAppearance>> =
   {
-    selected: {hue: 'blue', icon: 'hand-pointing-up'},
+    selected: {hue: 'blue', icon: 'record'},
     correct: {hue: 'green', icon: 'check-bold', label: exerciseStrings.correct},
     locked: {hue: 'green', icon: 'lock', label: exerciseStrings.locked},
     retry: {hue: 'orange', icon: 'replay', label: exerciseStrings.retry},

@@ -9,7 +9,6 @@ export type Pointer = GestureTouchEvent['changedTouches'][number];
 
 /** Every callback is a worklet. */
 interface SinglePointerOptions {
-  testID?: string;
   isEnabled: boolean;
   /** The travel after which the gesture takes the touch from presses and from the scroll view. */
   activationDistance: number;
@@ -24,7 +23,6 @@ interface SinglePointerOptions {
  * midpoint of all fingers, so this reads the touch events instead.
  */
 export function useSinglePointerGesture({
-  testID,
   isEnabled,
   activationDistance,
   onPointerDown,
@@ -47,7 +45,6 @@ export function useSinglePointerGesture({
   };
 
   return usePanGesture({
-    testID,
     enabled: isEnabled,
     minDistance: activationDistance,
     onTouchesDown: event => {

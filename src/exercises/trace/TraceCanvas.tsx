@@ -8,7 +8,9 @@ import Animated, {
 import Svg, {G, Path} from 'react-native-svg';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import type {GlyphTemplate, Point} from '../../domain/content/glyph';
-import {exerciseStrings} from '../../strings/exercises';
+import {exerciseStrings, formatControlLabel} from '../../strings/exercises';
+import {hues} from '../../theme/colors';
+import {statusAppearances, type TileStatus} from '../shared/tileStatus';
 import {useSinglePointerGesture} from '../shared/useSinglePointerGesture';
 import {formatStrokePath} from './strokePath';
 import {getTrackWidth, TraceGuide} from './TraceGuide';
@@ -24,7 +26,7 @@ interface TraceCanvasProps {
   side: number;
   /** The finished strokes, as fractions of the canvas. */
   strokes: Point[][];
-  inkColor: string;
+  status: TileStatus;
   isEnabled: boolean;
   onStrokeStart: () => void;
   onStrokeEnd: (stroke: Point[]) => void;
@@ -37,7 +39,7 @@ export function TraceCanvas({
   template,
   side,
   strokes,
-  inkColor,
+  status,
   isEnabled,
   onStrokeStart,
   onStrokeEnd,
@@ -57,7 +59,6 @@ export function TraceCanvas({
   }, [strokes, isDrawing, liveStroke]);
 
   const gesture = useSinglePointerGesture({
-    testID: 'trace-gesture',
     isEnabled,
     activationDistance: 0,
     onPointerDown: ({x, y}) => {
@@ -88,22 +89,24 @@ export function TraceCanvas({
     d: formatStrokePath(liveStroke.get(), side) || 'M0 0',
   }));
 
+  const appearance = statusAppearances[status];
+  const name =
+    template.style === 'pattern'
+      ? exerciseStrings.patternCanvas
+      : exerciseStrings.formatCanvas(template.glyph);
+
   return (
     <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"
-        aria-label={
-          template.style === 'pattern'
-            ? exerciseStrings.patternCanvas
-            : exerciseStrings.formatCanvas(template.glyph)
-        }
+        aria-label={formatControlLabel(name, appearance?.label)}
         style={{width: side, height: side}}>
         <Svg width={side} height={side} style={styles.drawing}>
           <TraceGuide template={template} side={side} />
           <G
             fill="none"
-            stroke={inkColor}
+            stroke={hues[appearance?.hue ?? 'pink'].base}
             strokeWidth={getTrackWidth(template, side) * INK_TRACK_RATIO}
             strokeLinecap="round"
             strokeLinejoin="round">

@@ -14,6 +14,7 @@ import {Screen} from '../../components/Screen';
 import {useWindowLayout} from '../../components/useWindowLayout';
 import type {Exercise} from '../../domain/content/exercise';
 import type {SpokenText} from '../../domain/content/narration';
+import {clampValue} from '../../exercises/layout/geometry';
 import {useContent} from '../../services/ContentContext';
 import {playerStrings} from '../../strings/children';
 import {
@@ -29,8 +30,9 @@ const FOOTER_HEIGHT = 72;
 const BODY_MINIMUM_HEIGHT = 200;
 const BODY_MAXIMUM_HEIGHT = 680;
 const PROMPT_PANE_RATIO = 0.36;
-/** The part of a tall screen's body box that stays free, so that the feedback panel covers less. */
-const PANEL_ALLOWANCE = 48;
+/** A body with more room than this leaves up to PANEL_ALLOWANCE of it free for the feedback panel. */
+const BODY_COMFORTABLE_HEIGHT = 440;
+const PANEL_ALLOWANCE = 96;
 /** Stand in for the first frame, until the layout is measured. */
 const ESTIMATED_BAR_HEIGHTS = 56 + FOOTER_HEIGHT;
 const ESTIMATED_PROMPT_HEIGHT = 96;
@@ -94,11 +96,16 @@ export function PlayerLayout({
     ? contentWidth - promptWidth - spacing.screen
     : promptWidth;
   const occupiedHeight =
-    2 * spacing.sm +
-    (hasTwoPanes ? 0 : promptHeight + spacing.md) +
-    (isShort ? 0 : PANEL_ALLOWANCE);
-  const bodyHeight = Math.min(
-    Math.max(viewportHeight - occupiedHeight, BODY_MINIMUM_HEIGHT),
+    2 * spacing.sm + (hasTwoPanes ? 0 : promptHeight + spacing.md);
+  const freeHeight = viewportHeight - occupiedHeight;
+  const panelAllowance = clampValue(
+    freeHeight - BODY_COMFORTABLE_HEIGHT,
+    0,
+    PANEL_ALLOWANCE,
+  );
+  const bodyHeight = clampValue(
+    freeHeight - panelAllowance,
+    BODY_MINIMUM_HEIGHT,
     BODY_MAXIMUM_HEIGHT,
   );
   const coveredHeight =
@@ -108,6 +115,13 @@ export function PlayerLayout({
     exercise.type === 'trueFalse'
       ? namedLines.trueFalseQuestion
       : {text: exercise.promptText, audioId: exercise.promptAudioId};
+
+  /** The panel must not cover the answer that it announces. */
+  function revealShownAnswer(): void {
+    if (feedback?.phase === 'answerShown') {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <View style={styles.root}>
@@ -119,7 +133,8 @@ export function PlayerLayout({
             testID="player-scroll-view"
             scrollEnabled={isScrollEnabled}
             bounces={false}
-            onLayout={measureViewport}>
+            onLayout={measureViewport}
+            onContentSizeChange={revealShownAnswer}>
             <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
               <View
                 onLayout={measurePrompt}
