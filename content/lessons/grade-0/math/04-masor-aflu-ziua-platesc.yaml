@@ -52,7 +52,7 @@ lessons:
       - text: Săptămâna are șapte zile. Luni, marți, miercuri, joi și vineri mergem la școală.
         image: {kind: group, image: backpack, count: 5}
       - text: Sâmbătă și duminică ne odihnim și ne jucăm. Apoi vine iar luni și începe altă săptămână.
-        image: {kind: row, images: [kite, family]}
+        image: {kind: row, images: [kite, soccer_ball]}
     exercises:
       - type: countTap
         prompt: Atinge câte un soare pentru fiecare zi a săptămânii.

@@ -116,10 +116,13 @@ lessons:
         image: snail
         answer: true
         hint: Amintește-ți ce rimează cu „buștean”.
-      - type: order
-        prompt: Pe unde merge melcul în cântec? Așază locurile.
-        items: [{image: lake, text: la baltă}, {image: river, text: la Dunăre}, {image: wood, text: pe buștean}]
-        hint: Întâi bea apă caldă, iar la urmă mănâncă.
+      - type: dragMatch
+        prompt: Ce găsește melcul în fiecare loc?
+        pairs:
+          - [{image: lake, text: la baltă}, apă caldă]
+          - [{image: river, text: la Dunăre}, apă tulbure]
+          - [{image: wood, text: pe buștean}, leuștean]
+        hint: Cântă versurile și ascultă ce rimează.
       - type: countTap
         prompt: <syllables:co-do-belc>. Atinge un melc pentru fiecare silabă.
         image: snail

@@ -170,7 +170,7 @@ lessons:
       - type: order
         prompt: Cum faci un mărțișor? Așază pașii.
         items:
-          - {image: thread, text: Iau două fire.}
+          - {image: {kind: colors, colors: [white, red]}, text: Iau două fire.}
           - {image: martisor, text: Le răsucesc.}
           - {image: blossom, text: Leg floarea de șnur.}
         hint: Floarea se leagă când șnurul este gata.
