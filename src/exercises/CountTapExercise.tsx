@@ -38,7 +38,7 @@ import type {ExerciseProps} from './types';
 const COUNTER_HEIGHT_SHARE = 0.15;
 const MAXIMUM_COUNTER_HEIGHT = 80;
 const MAXIMUM_FIELD_RATIO = 1.15;
-const PICTURE_RATIO = 0.8;
+const PICTURE_RATIO = 0.84;
 const DEMONSTRATED_OBJECT_COUNT = 2;
 
 interface CountedObjectProps {

@@ -41,7 +41,7 @@ export function DragMatchExercise(
         <Tile
           role="button"
           label={getItemName(item)}
-          status="plain"
+          status="fixed"
           isSpoken={isItemSpoken(item, spokenAudioId)}
           isDisabled={phase !== 'answering'}
           onPress={() => {
@@ -56,11 +56,7 @@ export function DragMatchExercise(
             styles.link,
             getRectStyle({...rect, x: rect.width, width: MATCH_ARROW_WIDTH}),
           ]}>
-          <Icon
-            name={layout.tray === null ? 'link-variant' : 'arrow-left-bold'}
-            size={18}
-            color={colors.mutedIcon}
-          />
+          <Icon name="arrow-left-bold" size={18} color={colors.mutedIcon} />
         </View>
       </>
     );

@@ -15,13 +15,14 @@ import {radii} from '../../theme/layout';
 import type {BoardLayout} from '../layout/boardLayout';
 import {getCenter, getRectStyle, type Rect} from '../layout/geometry';
 import {GestureHand} from '../shared/GestureHand';
-import {getItemName, isItemSpoken, ItemContent} from '../shared/ItemContent';
+import {getItemName, isItemSpoken} from '../shared/ItemContent';
 import {Tile} from '../shared/Tile';
 import {useAnswerReport} from '../shared/useAnswerReport';
 import type {ExerciseProps} from '../types';
 import {DraggableTile, type Drag} from './DraggableTile';
 import {findDropSlot} from './dropTarget';
 import {Slot} from './Slot';
+import {TileContent} from './TileContent';
 import {useBoard} from './useBoard';
 
 /** A shorter drag is a tap by an unsteady finger. */
@@ -216,11 +217,10 @@ export function TileBoard({
               isDisabled={!isMovable}
               onPress={() => pressTile(itemIndex)}
               style={styles.tile}>
-              <ItemContent
+              <TileContent
                 item={item}
-                layout={
-                  (slotIndex === -1 && tray !== null ? tray : slots).itemLayout
-                }
+                positions={slotIndex === -1 && tray !== null ? tray : slots}
+                isMovable={isMovable}
               />
             </Tile>
           </DraggableTile>

@@ -13,6 +13,7 @@ import {
   type Rect,
 } from './geometry';
 import {
+  canHoldItems,
   createItemLayout,
   getLegibility,
   hasAnyFigure,
@@ -25,6 +26,8 @@ import {createTileGrid, type TileGrid} from './tileGrid';
 export interface TilePositions {
   rects: Rect[];
   itemLayout: ItemLayout;
+  /** True when the tiles have room for a drag handle beside their content. */
+  hasHandle: boolean;
 }
 
 /** One row per slot, with the row's label at its left, and a tray of unplaced tiles below. */
@@ -45,6 +48,7 @@ interface Rows {
 
 export const MATCH_ARROW_WIDTH = 24;
 export const ORDER_NUMBER_SIZE = 36;
+export const HANDLE_WIDTH = 18;
 const MAXIMUM_TEXT_ROW_HEIGHT = 80;
 const MAXIMUM_ILLUSTRATED_ROW_HEIGHT = 120;
 const MAXIMUM_TRAY_TILE_HEIGHT = 96;
@@ -121,6 +125,8 @@ function createBoardLayout(
     x: box.width - rows.slotWidth,
     y,
   }));
+  const narrowedSize = {width: rows.slotWidth - HANDLE_WIDTH, height};
+  const hasHandle = canHoldItems(tiles, narrowedSize, box.fontScale);
   const tray = trayGrid && {
     rects: createGridRects(
       tiles.length,
@@ -129,13 +135,19 @@ function createBoardLayout(
       getBottom(slotRects) + 2 * gap,
     ),
     itemLayout: trayGrid.itemLayout,
+    hasHandle: false,
   };
   return {
     height: getBottom(tray?.rects ?? slotRects),
     labelRects: rowTops.map(y => ({x: 0, y, width: rows.labelWidth, height})),
     slots: {
       rects: slotRects,
-      itemLayout: createItemLayout(tiles, slotSize, box.fontScale),
+      itemLayout: createItemLayout(
+        tiles,
+        hasHandle ? narrowedSize : slotSize,
+        box.fontScale,
+      ),
+      hasHandle,
     },
     tray,
   };

@@ -17,7 +17,7 @@ export interface CountLayout {
 const FIELD_PADDING = 8;
 const MAXIMUM_OBJECT_SIZE = 112;
 /** The share of its cell that an object fills; the rest lets it stray from the grid. */
-const OBJECT_CELL_RATIO = 0.86;
+const OBJECT_CELL_RATIO = 0.9;
 /** Up to this many objects are scattered; more stay in rows, where they are easier to count. */
 const MAXIMUM_SCATTERED_COUNT = 10;
 

@@ -105,8 +105,14 @@ function fitLabels(
     maximumSize,
     Math.max(singleLineSize, wrappedSize),
   );
-  const labelSize = {width: size.width, height: size.height * FILL_RATIO};
-  return fitFontSize(labels, labelSize, preferredSize, fontScale);
+  const paddedSize = {
+    width: size.width - 2 * TILE_PADDING,
+    height: size.height * FILL_RATIO,
+  };
+  return Math.max(
+    getMinimumFontSize(labels, size.width, fontScale),
+    fitFontSize(labels, paddedSize, preferredSize, fontScale),
+  );
 }
 
 function limitIllustrationSize(
@@ -254,6 +260,19 @@ export function createItemLayout(
       getLegibility(items, layout, fontScale),
       measureIllustrations(items, layout.illustrationSize),
     ],
+  );
+}
+
+/** Returns whether tiles of `tileSize` hold all of `items` at the user's text size. */
+export function canHoldItems(
+  items: readonly Item[],
+  tileSize: Size,
+  fontScale: number,
+): boolean {
+  const layout = createItemLayout(items, tileSize, fontScale);
+  return (
+    layout.minimumTileHeight <= tileSize.height &&
+    getLegibility(items, layout, fontScale) === 0
   );
 }
 

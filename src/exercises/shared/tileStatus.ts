@@ -4,12 +4,14 @@ import type {ExercisePhase} from '../../domain/lessonSession';
 import {exerciseStrings} from '../../strings/exercises';
 import {
   getTintSurface,
+  hues,
   PLAIN_SURFACE,
   type SurfaceColors,
 } from '../../theme/colors';
 
 export type TileStatus =
   | 'plain'
+  | 'fixed'
   | 'dimmed'
   | 'selected'
   | 'correct'
@@ -31,6 +33,13 @@ export const statusAppearances: Partial<Record<TileStatus, StatusAppearance>> =
     retry: {hue: 'orange', icon: 'replay', label: exerciseStrings.retry},
   };
 
+/** Sets the items that stay in place apart from the white tiles that move. */
+const FIXED_SURFACE: SurfaceColors = {
+  face: hues.violet.tint,
+  outline: hues.violet.tint,
+  edge: `${hues.violet.base}66`,
+};
+
 export function getStatusSurface(
   status: TileStatus,
   isSpoken = false,
@@ -39,7 +48,10 @@ export function getStatusSurface(
   if (hue !== undefined) {
     return getTintSurface(hue);
   }
-  return isSpoken ? getTintSurface('yellow') : PLAIN_SURFACE;
+  if (isSpoken) {
+    return getTintSurface('yellow');
+  }
+  return status === 'fixed' ? FIXED_SURFACE : PLAIN_SURFACE;
 }
 
 export function isAnswerRevealed(phase: ExercisePhase): boolean {

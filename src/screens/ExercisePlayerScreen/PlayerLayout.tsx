@@ -31,7 +31,7 @@ const BODY_MINIMUM_HEIGHT = 200;
 const BODY_MAXIMUM_HEIGHT = 680;
 const PROMPT_PANE_RATIO = 0.36;
 /** A body with more room than this leaves up to PANEL_ALLOWANCE of it free for the feedback panel. */
-const BODY_COMFORTABLE_HEIGHT = 440;
+const BODY_COMFORTABLE_HEIGHTS = {short: 360, tall: 440};
 const PANEL_ALLOWANCE = 96;
 /** Stand in for the first frame, until the layout is measured. */
 const ESTIMATED_BAR_HEIGHTS = 56 + FOOTER_HEIGHT;
@@ -60,7 +60,10 @@ function useMeasuredHeight(
   ];
 }
 
-/** Arranges one exercise. The body keeps its box when the feedback panel opens, and can then scroll. */
+/**
+ * Arranges one exercise. The body keeps its box under praise or a hint, and can then
+ * scroll. A shown answer is fitted and scrolled into the part that the panel leaves free.
+ */
 export function PlayerLayout({
   exercise,
   topBar,
@@ -99,26 +102,31 @@ export function PlayerLayout({
     2 * spacing.sm + (hasTwoPanes ? 0 : promptHeight + spacing.md);
   const freeHeight = viewportHeight - occupiedHeight;
   const panelAllowance = clampValue(
-    freeHeight - BODY_COMFORTABLE_HEIGHT,
+    freeHeight - BODY_COMFORTABLE_HEIGHTS[isShort ? 'short' : 'tall'],
     0,
     PANEL_ALLOWANCE,
   );
+
+  const coveredHeight =
+    feedback === null ? 0 : panelHeight - FOOTER_HEIGHT - insets.bottom;
+  const isAnswerShown = feedback?.phase === 'answerShown';
+  const uncoveredHeight = viewportHeight - coveredHeight - 2 * spacing.sm;
   const bodyHeight = clampValue(
-    freeHeight - panelAllowance,
+    Math.min(
+      freeHeight - panelAllowance,
+      isAnswerShown ? uncoveredHeight : Infinity,
+    ),
     BODY_MINIMUM_HEIGHT,
     BODY_MAXIMUM_HEIGHT,
   );
-  const coveredHeight =
-    feedback === null ? 0 : panelHeight - FOOTER_HEIGHT - insets.bottom;
   const assistantSize = (isShort ? 64 : 96) * (hasTwoPanes ? 1.5 : 1);
   const prompt =
     exercise.type === 'trueFalse'
       ? namedLines.trueFalseQuestion
       : {text: exercise.promptText, audioId: exercise.promptAudioId};
 
-  /** The panel must not cover the answer that it announces. */
   function revealShownAnswer(): void {
-    if (feedback?.phase === 'answerShown') {
+    if (isAnswerShown) {
       scrollViewRef.current?.scrollToEnd();
     }
   }

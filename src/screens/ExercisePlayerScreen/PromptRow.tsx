@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     right: 0,
     left: 0,
     minHeight: '100%',
+    boxShadow: '0 4px 12px rgba(43, 33, 64, 0.18)',
     pointerEvents: 'none',
   },
 });
