@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {IllustrationView} from '../../src/components/IllustrationView';
 import type {Unit, UnitFile} from '../../src/domain/content/pack';
 import {PhoneFrame} from './PhoneFrame';
 import {SilentExercise} from './SilentExercise';
@@ -30,6 +31,19 @@ export function UnitGallery({
             <a href={`?unit=${unit.id}&lesson=${lesson.id}`}>Play</a>
           </h2>
           <div className="frames">
+            <figure className="intro">
+              {lesson.introCards.map(({audioId, text, illustration}) => (
+                <div key={audioId}>
+                  <IllustrationView
+                    illustration={illustration}
+                    width={288}
+                    height={120}
+                  />
+                  <p>{text}</p>
+                </div>
+              ))}
+              <p>{lesson.passage?.text}</p>
+            </figure>
             {file.exercises
               .filter(({id}) => lesson.exerciseIds.includes(id))
               .map(exercise => (

@@ -26,3 +26,6 @@
   margin: 0;
   font-size: 13px;
 }
+.frames .intro {
+  background: #fff;
+}
