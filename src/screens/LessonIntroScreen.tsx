@@ -25,6 +25,8 @@ import {COLUMN_MAXIMUM_WIDTH, radii, spacing} from '../theme/layout';
 import type {ScreenProps} from './routes';
 import {LessonLoader} from './status/LessonLoader';
 
+const LONG_TEXT_LENGTH = 110;
+
 type Props = ScreenProps<'LessonIntro'>;
 
 /** An intro card, or the lesson's passage, which has no illustration. */
@@ -36,6 +38,14 @@ export function LessonIntroScreen(props: Props): ReactElement {
       {content => <LessonIntro {...props} content={content} />}
     </LessonLoader>
   );
+}
+
+/** Returns the illustration's share of the screen height. */
+function getIllustrationRatio(text: string, isSplit: boolean): number {
+  if (isSplit) {
+    return 0.34;
+  }
+  return text.length > LONG_TEXT_LENGTH ? 0.19 : 0.25;
 }
 
 function PageDots({
@@ -159,7 +169,9 @@ function LessonIntro({
               <IllustrationView
                 illustration={illustration}
                 width={paneWidth - 2 * spacing.lg}
-                height={Math.round(contentHeight * (isSplit ? 0.34 : 0.19))}
+                height={Math.round(
+                  contentHeight * getIllustrationRatio(line.text, isSplit),
+                )}
               />
             </Card>
           )}

@@ -73,7 +73,7 @@ export const statusStrings = {
     'Hai să alegem alta. Stelele tale sunt în siguranță.',
   contentUnreadableTitle: 'Lecțiile nu se deschid',
   contentUnreadableMessage:
-    'Încercați din nou. Dacă nu merge, actualizați aplicația. Nu o dezinstalați: s-ar șterge progresul.',
+    'Încercați din nou. Dacă nu merge, actualizați aplicația. Dezinstalarea șterge progresul.',
   storageUnreadableTitle: 'Progresul nu poate fi citit',
   storageUnreadableMessage:
     'Nu s-a șters nimic. Încercați din nou sau reporniți dispozitivul.',

@@ -9,7 +9,7 @@ import {useWindowLayout} from '../../components/useWindowLayout';
 import type {LessonSummary} from '../../domain/content/pack';
 import {homeStrings} from '../../strings/children';
 import {colors, getDarkSurface, getTintSurface, hues} from '../../theme/colors';
-import {radii, spacing} from '../../theme/layout';
+import {radii} from '../../theme/layout';
 
 interface ContinueCardProps {
   lesson: LessonSummary;
@@ -76,18 +76,18 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: 10,
+    padding: 10,
   },
   pictureBox: {
-    padding: spacing.sm,
+    padding: 6,
     borderRadius: radii.small,
     backgroundColor: colors.card,
   },
   texts: {flex: 1},
   title: {fontSize: 20, lineHeight: 25},
   playCircle: {
-    padding: spacing.sm,
+    padding: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },

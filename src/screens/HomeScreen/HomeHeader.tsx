@@ -29,6 +29,9 @@ import {
   spacing,
 } from '../../theme/layout';
 
+/** A longer name is set smaller, so that it does not break inside a word. */
+const LONG_NAME_LENGTH = 14;
+
 interface HomeHeaderProps {
   grade: Grade;
   controller: AssistantController;
@@ -108,7 +111,12 @@ export function HomeHeader({
         <SpeechBubble
           tail={hasLargeText ? 'bottom' : 'left'}
           style={hasLargeText ? styles.stackedBubble : styles.bubble}>
-          <AppText role="heading" variant="heading" color={colors.textOnBase}>
+          <AppText
+            role="heading"
+            variant={
+              profile.name.length > LONG_NAME_LENGTH ? 'label' : 'heading'
+            }
+            color={colors.textOnBase}>
             {isBrowsing
               ? gradeNames[grade]
               : homeStrings.formatGreeting(profile.name)}

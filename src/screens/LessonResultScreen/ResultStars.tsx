@@ -47,9 +47,9 @@ function Star({size, landingDelayMs}: StarProps): ReactElement {
   return (
     <View style={[styles.star, {width: size, height: size}]}>
       <Icon
-        name="star"
+        name="star-outline"
         size={size * (landingDelayMs === null ? 1 : 0.7)}
-        color={hues.yellow.light}
+        color={hues.yellow.base}
       />
       {landingDelayMs !== null && (
         <Animated.View style={[StyleSheet.absoluteFill, landingStyle]}>
