@@ -1,8 +1,8 @@
 /** 1 for a correct first attempt, 0.5 for a correct second attempt, otherwise 0. */
 export type ExerciseScore = 1 | 0.5 | 0;
-export type StarCount = 0 | 1 | 2 | 3;
+type StarCount = 0 | 1 | 2 | 3;
 
-export interface LessonScore {
+interface LessonScore {
   /** An integer from 0 to 100. */
   score: number;
   starCount: StarCount;

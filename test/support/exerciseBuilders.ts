@@ -1,6 +1,6 @@
 /** Builders of compiled exercises whose items are plain labels. */
 
-export function createItem(label) {
+function createItem(label) {
   return {label, description: label, audioId: `audio-${label}`};
 }
 

@@ -2,7 +2,7 @@ import {packPaths} from '../../src/domain/content/pack';
 import {getFixtureLesson, readFixtureText} from './fixturePack';
 import {renderApp, startLesson} from './renderApp';
 
-export const ALL_TYPES_LESSON_ID = 'g0-all-types';
+const ALL_TYPES_LESSON_ID = 'g0-all-types';
 
 export function getFixtureExercise(type, lessonId = ALL_TYPES_LESSON_ID) {
   return getFixtureLesson(lessonId).exercises.find(

@@ -5,7 +5,7 @@ import {getPairValue} from './dragMatch';
 type MemoryPayload = ExerciseOf<'memory'>['payload'];
 
 /** The state of a memory game. Indexes refer to `getMemoryCards`. */
-export interface MemoryGame {
+interface MemoryGame {
   /** The face-up cards that are not matched: none, one, or two that differ. */
   openIndexes: number[];
   matchedIndexes: number[];

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -52,6 +52,7 @@ export function DraggableTile({
   const centerX = useSharedValue(restX);
   const centerY = useSharedValue(restY);
   const lift = useSharedValue(0);
+  const isSecondFinger = useSharedValue(false);
   /** The finger's window position and the tile's centre when the finger landed. */
   const origin = useSharedValue({
     pointerX: 0,
@@ -60,19 +61,28 @@ export function DraggableTile({
     centerY: 0,
   });
 
+  // A very short drag starts and ends within one render, so `isDragged` alone would miss it.
+  const [dropCount, setDropCount] = useState(0);
+
   useEffect(() => {
     lift.set(withTiming(isDragged ? 1 : 0, {duration: durationsMs.fade}));
     if (!isDragged) {
       centerX.set(withSpring(restX, springs.settle));
       centerY.set(withSpring(restY, springs.settle));
     }
-  }, [isDragged, restX, restY, centerX, centerY, lift]);
+  }, [isDragged, dropCount, restX, restY, centerX, centerY, lift]);
+
+  const endDrag = (center: Point | null): void => {
+    setDropCount(count => count + 1);
+    onDragEnd(center);
+  };
 
   const gesture = useSinglePointerGesture({
     isEnabled,
     activationDistance: ACTIVATION_DISTANCE,
     onPointerDown: ({absoluteX, absoluteY}) => {
       'worklet';
+      isSecondFinger.set(drag.get() !== null);
       origin.set({
         pointerX: absoluteX,
         pointerY: absoluteY,
@@ -85,6 +95,7 @@ export function DraggableTile({
       const offsetX = absoluteX - origin.get().pointerX;
       const offsetY = absoluteY - origin.get().pointerY;
       const isStarting =
+        !isSecondFinger.get() &&
         drag.get() === null &&
         Math.hypot(offsetX, offsetY) >= ACTIVATION_DISTANCE;
       if (isStarting) {
@@ -105,7 +116,7 @@ export function DraggableTile({
       const currentDrag = drag.get();
       if (currentDrag?.itemIndex === itemIndex) {
         drag.set(null);
-        scheduleOnRN(onDragEnd, isCancelled ? null : currentDrag.center);
+        scheduleOnRN(endDrag, isCancelled ? null : currentDrag.center);
       }
     },
   });

@@ -17,7 +17,7 @@ interface BoardOptions {
   checkSlots: (itemIndexes: number[]) => boolean[];
 }
 
-export interface Board {
+interface Board {
   placement: Placement;
   /** The placement once it can be checked, otherwise null. */
   completedPlacement: number[] | null;

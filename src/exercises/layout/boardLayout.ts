@@ -196,17 +196,16 @@ export function createDragMatchLayout(
       measureTileHeight(fixedItems, labelWidth, fontScale),
       measureTileHeight(tiles, slotWidth, fontScale),
     );
-    const legibility =
+    const measureLegibility = (set: Item[], width: number): number =>
       getLegibility(
-        fixedItems,
-        createItemLayout(fixedItems, {width: labelWidth, height}, fontScale),
-        fontScale,
-      ) +
-      getLegibility(
-        tiles,
-        createItemLayout(tiles, {width: slotWidth, height}, fontScale),
+        set,
+        createItemLayout(set, {width, height}, fontScale),
         fontScale,
       );
+    const legibility = Math.min(
+      measureLegibility(fixedItems, labelWidth),
+      measureLegibility(tiles, slotWidth),
+    );
     return {
       labelWidth,
       slotWidth,

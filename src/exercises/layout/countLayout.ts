@@ -9,7 +9,7 @@ import {
   type Size,
 } from './geometry';
 
-export interface CountLayout {
+interface CountLayout {
   fieldHeight: number;
   objectRects: Rect[];
 }

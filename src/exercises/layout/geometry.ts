@@ -77,7 +77,6 @@ export function getBottom(rects: readonly Rect[]): number {
 }
 
 export function getCenter({x, y, width, height}: Rect): Point {
-  'worklet';
   return {x: x + width / 2, y: y + height / 2};
 }
 

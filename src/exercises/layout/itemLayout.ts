@@ -136,7 +136,9 @@ function createSinglePartLayout(
   const areSymbols = labels.every(
     label => label.length <= MAXIMUM_SYMBOL_LENGTH,
   );
-  const margin = Math.min(inner.width, inner.height) * (1 - FILL_RATIO);
+  const pictureMargin = Math.min(inner.width, inner.height) * (1 - FILL_RATIO);
+  // A figure's detail, such as a clock's numbers, needs the room more than a picture does.
+  const margin = hasAnyFigure(items) ? pictureMargin / 2 : pictureMargin;
   return {
     direction: 'column',
     fontSize: fitLabels(
@@ -178,7 +180,7 @@ function createColumnLayout(
     }),
     minimumTileHeight:
       measureMinimumLabelsHeight(labels, inner.width, fontScale) +
-      Math.ceil(MINIMUM_ILLUSTRATION_SIZE / FILL_RATIO) +
+      Math.ceil((MINIMUM_ILLUSTRATION_SIZE * fontScale) / FILL_RATIO) +
       VERTICAL_INSET,
   };
 }

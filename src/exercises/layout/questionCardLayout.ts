@@ -51,7 +51,7 @@ export function createQuestionCardLayout(
   const illustrationHeight = isIllustrated
     ? clampValue(
         innerHeight - textHeight,
-        MINIMUM_ILLUSTRATION_HEIGHT,
+        MINIMUM_ILLUSTRATION_HEIGHT * box.fontScale,
         illustration.figure === undefined
           ? MAXIMUM_PICTURE_HEIGHT
           : Math.ceil(width / getAspectRatio(illustration)),

@@ -1,7 +1,7 @@
 import type {Point} from '../../domain/content/glyph';
 
 /** Parallel lists, ready for `interpolate`: element `n` of each describes the hand at `timesMs[n]`. */
-export interface HandKeyframes {
+interface HandKeyframes {
   timesMs: number[];
   xs: number[];
   ys: number[];

@@ -3,7 +3,7 @@ import type {ExercisePhase} from '../../domain/lessonSession';
 import {getAnswerStatus, type TileStatus} from './tileStatus';
 import {useRetryReset} from './useRetryReset';
 
-export interface OptionState {
+interface OptionState {
   status: TileStatus;
   isSelected: boolean;
   isDisabled: boolean;

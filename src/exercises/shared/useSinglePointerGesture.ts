@@ -5,7 +5,7 @@ import {
 } from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 
-export type Pointer = GestureTouchEvent['changedTouches'][number];
+type Pointer = GestureTouchEvent['changedTouches'][number];
 
 /** Every callback is a worklet. */
 interface SinglePointerOptions {
