@@ -216,7 +216,7 @@ lessons:
     title: Probleme cu mai multe operații
     image: thinking_face
     intro:
-      - text: Rezolvăm pas cu pas. Ai 3 cutii cu câte 4 brioșe și dăruiești 2. Întâi afli câte ai, 3 × 4 = 12. Apoi afli câte rămân, 12 - 2 = 10.
+      - text: Rezolvăm pas cu pas. Ai 3 cutii cu câte 4 brioșe și dăruiești două. Întâi afli câte ai, 3 × 4 = 12. Apoi afli câte rămân, 12 - 2 = 10.
         image: {kind: equalGroups, image: cupcake, groupCount: 3, count: 4}
       - text: „De 3 ori mai mult” cere o înmulțire. „Cu 3 mai mult” cere o adunare. Într-un calcul lung, faci întâi înmulțirile și împărțirile.
         image: {kind: text, text: 2 + 3 × 4 = 14}
