@@ -30,6 +30,7 @@ const FOOTER_HEIGHT = 72;
 const BODY_MINIMUM_HEIGHT = 200;
 const BODY_MAXIMUM_HEIGHT = 680;
 const PROMPT_PANE_RATIO = 0.36;
+const TABLET_PROMPT_FONT_SIZE = 25;
 /** A body with more room than this leaves up to PANEL_ALLOWANCE of it free for the feedback panel. */
 const BODY_COMFORTABLE_HEIGHTS = {short: 360, tall: 440};
 const PANEL_ALLOWANCE = 96;
@@ -119,6 +120,7 @@ export function PlayerLayout({
     BODY_MINIMUM_HEIGHT,
     BODY_MAXIMUM_HEIGHT,
   );
+  const isTablet = contentWidth > COLUMN_MAXIMUM_WIDTH && !isShort;
   const assistantSize = (isShort ? 64 : 96) * (hasTwoPanes ? 1.5 : 1);
   const prompt =
     exercise.type === 'trueFalse'
@@ -152,6 +154,7 @@ export function PlayerLayout({
                   prompt={prompt}
                   aside={aside}
                   isStacked={hasTwoPanes || hasLargeText}
+                  fontSize={isTablet ? TABLET_PROMPT_FONT_SIZE : undefined}
                 />
               </View>
               {renderBody(bodyWidth, Math.floor(bodyHeight))}

@@ -13,6 +13,7 @@ interface PromptRowProps {
   aside: SpokenText | null;
   /** Puts the bubble above the assistant. */
   isStacked: boolean;
+  fontSize?: number;
 }
 
 export function PromptRow({
@@ -20,6 +21,7 @@ export function PromptRow({
   prompt,
   aside,
   isStacked,
+  fontSize,
 }: PromptRowProps): ReactElement {
   const tail = isStacked ? 'bottom' : 'left';
   return (
@@ -30,14 +32,14 @@ export function PromptRow({
           tail={tail}
           outlineColor={colors.border}
           style={styles.bubble}>
-          <LessonText {...prompt} />
+          <LessonText {...prompt} fontSize={fontSize} />
         </SpeechBubble>
         {aside !== null && (
           <SpeechBubble
             tail={tail}
             outlineColor={hues.blue.base}
             style={styles.aside}>
-            <LessonText {...aside} />
+            <LessonText {...aside} fontSize={fontSize} />
           </SpeechBubble>
         )}
       </View>
