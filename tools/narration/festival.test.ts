@@ -11,3 +11,9 @@ test('joins the phones of each token into one span', () => {
     {startMs: 500, endMs: 750},
   ]);
 });
+
+test('names the letter Z in the British way', () => {
+  expect(formatEnglishText({words: [{text: 'Z'}], punctuation: ''})).toBe(
+    'zed.',
+  );
+});

@@ -34,7 +34,9 @@ export function formatEnglishText(phrase: Phrase): string {
     word.text
       .normalize('NFD')
       .replaceAll('’', "'")
-      .replace(/[^A-Za-z'-]/g, ''),
+      .replace(/[^A-Za-z'-]/g, '')
+      // The voice is American, and the lessons teach British English.
+      .replace(/^z$/i, 'zed'),
   );
   return words.join(' ') + (/[,!?]/.exec(phrase.punctuation)?.[0] ?? '.');
 }
