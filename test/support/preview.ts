@@ -4,12 +4,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {chromium} from 'playwright-core';
+import {FIXTURE_PACK_DIRECTORY} from './fixturePack';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/vite/bin/vite.js');
 
 /** Builds the preview for production, serves it on a free port and launches Chromium. */
-export async function startPreview(packDirectory = 'test/fixtures/pack') {
+export async function startPreview(packDirectory = FIXTURE_PACK_DIRECTORY) {
   const outputDirectory = fs.mkdtempSync(
     path.join(os.tmpdir(), 'cubulici-preview-'),
   );
