@@ -77,7 +77,7 @@ export const colors = {
   mutedIcon: '#B4BFCE',
   text: '#2D3748',
   secondaryText: '#5A677D',
-  textOnBase: '#2B2140',
+  textOnBase: '#291F3D',
   textOnDark: '#FFFFFF',
   wordHighlight: '#FFEC99',
   /** `wordHighlight` on white, but it cannot hide the comma of a ș or ț in the line above. */
