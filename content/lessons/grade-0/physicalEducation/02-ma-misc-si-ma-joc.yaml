@@ -37,9 +37,9 @@ lessons:
         style: pattern
         hint: Încetinește la fiecare cotitură.
       - type: order
-        prompt: Termini alergarea. Așază de la iute până la oprire.
+        prompt: Te oprești treptat din alergare. Așază în ordine.
         items: [{image: person_running, text: alerg}, {image: person_walking, text: merg}, {image: person_standing, text: stau}]
-        hint: Nu te opri dintr-odată. Încetinește treptat.
+        hint: Începe cu mișcarea cea mai iute.
   - id: g0-physical-education-sar-ca-broscuta-si-ca-iepurasul
     title: Sar ca broscuța și ca iepurașul
     image: rabbit
@@ -111,7 +111,7 @@ lessons:
         distractors: [o singură mână, vârful degetului]
         hint: Cum o ții mai bine, ca să nu îți scape?
       - type: memory
-        prompt: Găsește mingile la fel.
+        prompt: Găsește perechile de mingi.
         cards: [{image: soccer_ball, say: fotbal}, {image: basketball, say: baschet}, {image: volleyball, say: volei}, {image: tennis, say: tenis}]
       - type: order
         prompt: Vine mingea! Așază pașii.
@@ -135,7 +135,7 @@ lessons:
         answer: {image: volleyball, text: o minge}
         distractors: [{image: hoop, text: un cerc}, {image: jump_rope, text: o coardă}]
       - type: countTap
-        prompt: Numără rațele care intră în joc.
+        prompt: Atinge și numără rațele din joc.
         image: duck
         count: 8
         hint: Atinge fiecare rață o singură dată.
@@ -162,4 +162,4 @@ lessons:
         image: trophy
         hint: Câștigă cine se ferește cel mai bine.
         answer: ultima rață rămasă
-        distractors: [prima rață atinsă, rața care fuge de pe teren]
+        distractors: [prima rață atinsă, rața ieșită din joc]
