@@ -82,7 +82,7 @@ lessons:
         answer: true
         hint: "Ascultă fiecare silabă: <syllables:go-goa-șă>."
       - type: order
-        prompt: Așază silabele ca să scrii „papagal”.
+        prompt: Așază silabele ca să scrii <say:cuvântul auzit|papagal>.
         silent: true
         hint: Primele două silabe sună la fel.
         items: [pa, pa, gal]
@@ -136,7 +136,7 @@ lessons:
           - [{image: bear, text: urs}, ursuleț]
           - [{image: cat, text: pisică}, pisicuță]
       - type: order
-        prompt: Așază silabele ca să scrii „mărțișor”.
+        prompt: Așază silabele ca să scrii <say:cuvântul auzit|mărțișor>.
         silent: true
         hint: Bate din palme și ia silabele pe rând.
         items: [măr, ți, șor]
@@ -279,7 +279,7 @@ lessons:
         silent: true
         hint: Se scrie cu aceeași literă ca „kilogram”.
         answer: k
-        distractors: [x, h]
+        distractors: [c, h]
       - type: dragMatch
         prompt: Citește și du cuvântul la imaginea lui.
         silent: true
@@ -293,11 +293,11 @@ lessons:
     title: Scriu de mână q, Q, w, W, y și Y
     image: kiwi_fruit
     intro:
-      - text: Literele de azi vin din alte limbi și apar rar. Pe Q o găsești în numele țării Qatar.
+      - text: Literele de azi vin din alte limbi și apar rar. Litera Q se află în numele țării Qatar.
         image: {kind: glyph, glyph: q, style: cursive}
       - text: Litera W arată ca două litere V lipite. O găsești în „kiwi”.
         image: {kind: glyph, glyph: w, style: cursive}
-      - text: Litera Y are o buclă sub linie. O găsești în „yoga”.
+      - text: Litera Y de mână are o buclă sub linie. O găsești în „yoga”.
         image: {kind: glyph, glyph: y, style: cursive}
     exercises:
       - type: trace

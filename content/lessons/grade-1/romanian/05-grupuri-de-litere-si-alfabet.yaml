@@ -4,7 +4,7 @@ lessons:
     title: "Ce și ci: cerb și cireșe"
     image: cherries
     intro:
-      - text: "Lângă E sau I, litera C își schimbă sunetul. Citim grupul întreg: „ce”, ca în „cerb”."
+      - text: "Înainte de E sau I, litera C își schimbă sunetul. Citim grupul întreg: „ce”, ca în „cerb”."
         image: {kind: tiles, tiles: [ce, r, b], marked: 1}
       - text: "Grupul „ci” se aude în „cireșe”. Poate sta și la sfârșit: „arici”."
         image: {kind: tiles, tiles: [ci, re, șe], marked: 1}
@@ -37,7 +37,7 @@ lessons:
         hint: Spune cuvintele și ascultă, nu privi literele.
         explanation: „Cal” începe cu <sound:C>. În „cerb” citim grupul „ce”.
       - type: order
-        prompt: Așază silabele ca să scrii „bicicletă”.
+        prompt: Așază silabele ca să scrii <say:cuvântul auzit|bicicletă>.
         silent: true
         hint: Spune rar cuvântul și bate din palme.
         items: [bi, ci, cle, tă]
@@ -53,7 +53,7 @@ lessons:
     title: "Ge și gi: minge și girafă"
     image: giraffe
     intro:
-      - text: Și litera G își schimbă sunetul lângă E sau I. Grupul „ge” se aude la sfârșit în „minge”.
+      - text: Și litera G își schimbă sunetul înainte de E sau I. Grupul „ge” se aude la sfârșit în „minge”.
         image: {kind: tiles, tiles: [min, ge], marked: 2}
       - text: Grupul „gi” se aude la început în „girafă” și la sfârșit în „fulgi”.
         image: {kind: tiles, tiles: [gi, ra, fă], marked: 1}
@@ -134,7 +134,7 @@ lessons:
         answer: true
         hint: Numără și litera care nu se aude.
       - type: order
-        prompt: Așază silabele ca să scrii „ochelari”.
+        prompt: Așază silabele ca să scrii <say:cuvântul auzit|ochelari>.
         silent: true
         hint: Prima silabă are o singură literă.
         items: [o, che, lari]
@@ -176,7 +176,7 @@ lessons:
         answer: ghe
         distractors: [ge, ghi]
       - type: order
-        prompt: Așază silabele ca să scrii „spaghete”.
+        prompt: Așază silabele ca să scrii <say:cuvântul auzit|spaghete>.
         silent: true
         hint: Bate din palme și ia silabele pe rând.
         items: [spa, ghe, te]
