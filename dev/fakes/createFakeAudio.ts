@@ -22,7 +22,7 @@ export interface FakeAudioBehavior {
   volume: number;
 }
 
-export interface FakeAudio {
+interface FakeAudio {
   services: Pick<
     Services,
     'clipPlayer' | 'speechEngine' | 'soundEffectPlayer' | 'volumeSource'

@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from '../../src/services/types';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   /** The stored text by key. */
   readonly values: Map<string, string>;
   /** While true, `getItem` rejects. */

@@ -10,7 +10,7 @@ type LayerName = keyof typeof sprites.layers;
 /** The variant of each layer, such as `{eyes: 'open', mouth: 'smile', …}`. */
 export type SpriteFrame = Record<LayerName, string>;
 
-export interface SpritePath {
+interface SpritePath {
   color: string;
   /** SVG path data, in cells. */
   data: string;

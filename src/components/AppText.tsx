@@ -5,7 +5,7 @@ import {textVariants, type TextVariant} from '../theme/typography';
 
 const MAXIMUM_FONT_SCALE = 2;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: string;
   align?: TextStyle['textAlign'];

@@ -3,7 +3,11 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {CONTENT_MAXIMUM_WIDTH, spacing} from '../theme/layout';
+import {
+  COLUMN_MAXIMUM_WIDTH,
+  CONTENT_MAXIMUM_WIDTH,
+  spacing,
+} from '../theme/layout';
 
 const SHORT_HEIGHT_LIMIT = 700;
 const LARGE_FONT_SCALE = 1.4;
@@ -15,6 +19,7 @@ interface WindowLayout {
   /** The height inside the safe area. */
   contentHeight: number;
   isShort: boolean;
+  isTablet: boolean;
   /** True in landscape, where a screen sets its parts side by side. */
   hasTwoPanes: boolean;
   fontScale: number;
@@ -27,12 +32,15 @@ export function useWindowLayout(): WindowLayout {
   const {width, height} = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const contentHeight = height - insets.top - insets.bottom;
+  const contentWidth =
+    Math.min(width - insets.left - insets.right, CONTENT_MAXIMUM_WIDTH) -
+    2 * spacing.screen;
+  const isShort = contentHeight < SHORT_HEIGHT_LIMIT;
   return {
-    contentWidth:
-      Math.min(width - insets.left - insets.right, CONTENT_MAXIMUM_WIDTH) -
-      2 * spacing.screen,
+    contentWidth,
     contentHeight,
-    isShort: contentHeight < SHORT_HEIGHT_LIMIT,
+    isShort,
+    isTablet: contentWidth > COLUMN_MAXIMUM_WIDTH && !isShort,
     hasTwoPanes: width > height && width >= TWO_PANE_MINIMUM_WIDTH,
     fontScale,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,

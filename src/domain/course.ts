@@ -10,7 +10,7 @@ const MAXIMUM_PRACTICE_LESSON_COUNT = 5;
 const MASTERY_SCORE = 90;
 
 /** A lesson with the unit that contains it. */
-export interface UnitLesson {
+interface UnitLesson {
   unit: Unit;
   lesson: LessonSummary;
 }

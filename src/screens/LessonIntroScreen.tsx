@@ -22,6 +22,7 @@ import {childStrings, introStrings} from '../strings/children';
 import {commonStrings} from '../strings/common';
 import {colors, hues, PLAIN_SURFACE} from '../theme/colors';
 import {COLUMN_MAXIMUM_WIDTH, radii, spacing} from '../theme/layout';
+import {Footer} from './layout/Footer';
 import type {ScreenProps} from './routes';
 import {LessonLoader} from './status/LessonLoader';
 
@@ -194,7 +195,7 @@ function LessonIntro({
           </View>
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <Footer>
         {isLastCard ? (
           <Button
             label={introStrings.start}
@@ -210,7 +211,7 @@ function LessonIntro({
             onPress={() => setPageIndex(pageIndex + 1)}
           />
         )}
-      </View>
+      </Footer>
     </Screen>
   );
 }
@@ -238,11 +239,4 @@ const styles = StyleSheet.create({
   illustrationCard: {alignItems: 'center', paddingVertical: spacing.sm},
   roomyBubble: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   assistant: {alignItems: 'center'},
-  footer: {
-    width: '100%',
-    maxWidth: COLUMN_MAXIMUM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.md,
-  },
 });

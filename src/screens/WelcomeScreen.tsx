@@ -9,7 +9,8 @@ import {Picture} from '../components/Picture';
 import {useWindowLayout} from '../components/useWindowLayout';
 import {welcomeStrings} from '../strings/adults';
 import {colors, hues} from '../theme/colors';
-import {COLUMN_MAXIMUM_WIDTH, spacing} from '../theme/layout';
+import {spacing} from '../theme/layout';
+import {Footer} from './layout/Footer';
 import type {ScreenProps} from './routes';
 
 const PHONE_SPRITE_SIZE = 96;
@@ -25,13 +26,13 @@ export function WelcomeScreen({
   // With large text a pinned button would hide the privacy notice.
   const footer = (
     <View style={sideInsets}>
-      <View style={styles.footer}>
+      <Footer style={styles.footer}>
         <Button
           label={welcomeStrings.createFirstProfile}
           hue="pink"
           onPress={() => navigation.navigate('ProfileEditor')}
         />
-      </View>
+      </Footer>
     </View>
   );
   return (
@@ -68,8 +69,8 @@ export function WelcomeScreen({
 }
 
 function Banner(): ReactElement {
-  const {contentWidth, isShort, hasTwoPanes} = useWindowLayout();
-  const isTablet = contentWidth > COLUMN_MAXIMUM_WIDTH && !isShort;
+  const {isShort, isTablet, hasTwoPanes} = useWindowLayout();
+
   const size = isTablet ? TABLET_SPRITE_SIZE : PHONE_SPRITE_SIZE;
   return (
     <HeaderPanel
@@ -134,12 +135,5 @@ const styles = StyleSheet.create({
   feature: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   featureColumn: {flex: 1, flexDirection: 'column'},
   featureTexts: {flexShrink: 1},
-  footer: {
-    width: '100%',
-    maxWidth: COLUMN_MAXIMUM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
+  footer: {paddingTop: spacing.sm},
 });

@@ -1,7 +1,7 @@
 import type {ContentRepository, SharedContent} from './contentRepository';
 import {createRequiredContext} from './createRequiredContext';
 
-export interface Content extends SharedContent {
+interface Content extends SharedContent {
   repository: ContentRepository;
 }
 

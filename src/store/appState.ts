@@ -8,7 +8,7 @@ import type {Settings} from '../domain/settings';
 import type {StoredData} from '../services/storage/storageFormat';
 
 /** The state that lasts until the app is closed. */
-export interface SessionState {
+interface SessionState {
   /** `newerVersion`: a later version of the app wrote the profile list. */
   loadStatus: 'loading' | 'ready' | 'failed' | 'newerVersion';
   /** True from a launch without a `profiles` key until a profile is created. */

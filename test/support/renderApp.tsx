@@ -9,7 +9,7 @@ import {getFixtureLesson, readFixtureText} from './fixturePack';
 import {createSeededRandom} from './seededRandom';
 
 /** Monday 11 January 2027, 10:00 local time. */
-export const START_TIME = new Date(2027, 0, 11, 10);
+const START_TIME = new Date(2027, 0, 11, 10);
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -11,7 +11,7 @@ export {SpeechTextError} from './normalizer/speechTextError';
 
 export type Tone = 'neutral' | 'bright';
 
-export interface CompiledSpeech {
+interface CompiledSpeech {
   /** The display text, without speech marks. */
   text: string;
   audioId: string;

@@ -26,7 +26,7 @@ export function drawCentered(
 }
 
 /** Combines `placements`, of which later ones cover earlier ones. */
-export function composeDrawings(
+function composeDrawings(
   width: number,
   height: number,
   placements: Placement[],

@@ -92,7 +92,7 @@ export function drawQuestionTile(size: number): Drawing {
   );
 }
 
-export function drawOperator(operator: Operator): Drawing {
+function drawOperator(operator: Operator): Drawing {
   return operator === UNKNOWN_MARK
     ? drawQuestionTile(36)
     : drawCentered(

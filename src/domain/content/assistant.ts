@@ -75,7 +75,6 @@ export const COMMON_LINE_NAMES = [
   'rateSample',
   'longStreak',
 ] as const;
-export type CommonLineName = (typeof COMMON_LINE_NAMES)[number];
 
 /** Streaks above this length are announced without their number. */
 export const MAXIMUM_SPOKEN_STREAK = 100;

@@ -94,13 +94,11 @@ export const gradeIndexSchema = v.object({
   units: v.array(unitSchema),
   lines: narrationLinesSchema,
 });
-export type GradeIndex = v.InferOutput<typeof gradeIndexSchema>;
 
 const introCardSchema = v.object({
   ...spokenTextSchema.entries,
   illustration: illustrationSchema,
 });
-export type IntroCard = v.InferOutput<typeof introCardSchema>;
 
 const lessonSchema = v.object({
   ...lessonSummarySchema.entries,

@@ -22,6 +22,7 @@ import {
   CONTENT_MAXIMUM_WIDTH,
   spacing,
 } from '../../theme/layout';
+import {Footer} from '../layout/Footer';
 import {FeedbackPanel, type Feedback} from './FeedbackPanel';
 import {PlayerTopBar, type PlayerTopBarProps} from './PlayerTopBar';
 import {PromptRow} from './PromptRow';
@@ -76,8 +77,14 @@ export function PlayerLayout({
   isScrollEnabled,
 }: PlayerLayoutProps): ReactElement {
   const {namedLines} = useContent().commonLines;
-  const {contentWidth, contentHeight, isShort, hasTwoPanes, hasLargeText} =
-    useWindowLayout();
+  const {
+    contentWidth,
+    contentHeight,
+    isShort,
+    isTablet,
+    hasTwoPanes,
+    hasLargeText,
+  } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportHeight, measureViewport] = useMeasuredHeight(
@@ -120,7 +127,7 @@ export function PlayerLayout({
     BODY_MINIMUM_HEIGHT,
     BODY_MAXIMUM_HEIGHT,
   );
-  const isTablet = contentWidth > COLUMN_MAXIMUM_WIDTH && !isShort;
+
   const assistantSize = (isShort ? 64 : 96) * (hasTwoPanes ? 1.5 : 1);
   const prompt =
     exercise.type === 'trueFalse'
@@ -161,7 +168,7 @@ export function PlayerLayout({
             </View>
             <View style={{height: Math.max(0, coveredHeight)}} />
           </ScrollView>
-          <View style={styles.footer}>
+          <Footer style={styles.footer}>
             {feedback === null && exercise.type !== 'memory' && (
               <Button
                 label={
@@ -175,7 +182,7 @@ export function PlayerLayout({
                 onPress={() => onCheck?.()}
               />
             )}
-          </View>
+          </Footer>
         </View>
       </Screen>
       {feedback !== null && (
@@ -200,12 +207,5 @@ const styles = StyleSheet.create({
     gap: spacing.screen,
   },
   prompt: {zIndex: 1},
-  footer: {
-    width: '100%',
-    maxWidth: COLUMN_MAXIMUM_WIDTH,
-    minHeight: FOOTER_HEIGHT,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.md,
-  },
+  footer: {minHeight: FOOTER_HEIGHT},
 });

@@ -18,6 +18,7 @@ import {useActiveProfile, useActiveProgress} from '../../store/AppStoreContext';
 import {resultStrings} from '../../strings/children';
 import {hues} from '../../theme/colors';
 import {COLUMN_MAXIMUM_WIDTH, spacing} from '../../theme/layout';
+import {Footer} from '../layout/Footer';
 import type {ScreenProps} from '../routes';
 import {LessonLoader} from '../status/LessonLoader';
 import {Confetti} from './Confetti';
@@ -163,7 +164,7 @@ function LessonResult({
           {hasLargeText && secondaryButtons}
         </View>
       </ScrollView>
-      <View style={[styles.buttons, styles.footer]}>
+      <Footer>
         {next === null ? (
           <Button {...repeatButton} hue="green" />
         ) : (
@@ -180,7 +181,7 @@ function LessonResult({
           />
         )}
         {!hasLargeText && secondaryButtons}
-      </View>
+      </Footer>
       <Confetti />
     </Screen>
   );
@@ -207,11 +208,4 @@ const styles = StyleSheet.create({
   bubble: {alignSelf: 'stretch', minHeight: 92},
   compactBubble: {flex: 1, minHeight: 116},
   buttons: {gap: spacing.sm},
-  footer: {
-    width: '100%',
-    maxWidth: COLUMN_MAXIMUM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.md,
-  },
 });

@@ -21,7 +21,8 @@ import {useAppStore} from '../../store/AppStoreContext';
 import {getOtherProfileNames} from '../../store/selectors';
 import {editorStrings} from '../../strings/adults';
 import {hues} from '../../theme/colors';
-import {COLUMN_MAXIMUM_WIDTH, spacing} from '../../theme/layout';
+import {spacing} from '../../theme/layout';
+import {Footer} from '../layout/Footer';
 import {ConfirmationDialog} from '../adults/ConfirmationDialog';
 import {SwitchRow} from '../adults/SwitchRow';
 import {TextButton} from '../adults/TextButton';
@@ -138,7 +139,7 @@ export function ProfileForm({
             }
           />
         </ScrollContent>
-        {isButtonPinned && <View style={styles.footer}>{saveButton}</View>}
+        {isButtonPinned && <Footer style={styles.footer}>{saveButton}</Footer>}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -184,12 +185,5 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   switchCard: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   deleteButton: {alignItems: 'center'},
-  footer: {
-    width: '100%',
-    maxWidth: COLUMN_MAXIMUM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  footer: {paddingTop: spacing.sm},
 });

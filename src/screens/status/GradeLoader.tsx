@@ -4,8 +4,7 @@ import {useContent} from '../../services/ContentContext';
 import type {GradeContent} from '../../services/contentRepository';
 import {statusStrings} from '../../strings/children';
 import {FailureScreen} from './FailureScreen';
-import {LoadingScreen} from './LoadingScreen';
-import {useResource} from './useResource';
+import {ResourceLoader} from './ResourceLoader';
 
 interface GradeLoaderProps {
   grade: Grade;
@@ -18,21 +17,20 @@ export function GradeLoader({
   onBack,
   children,
 }: GradeLoaderProps): ReactElement {
-  const state = useResource(useContent().repository.getGradeResource(grade));
-  switch (state.status) {
-    case 'loading':
-      return <LoadingScreen />;
-    case 'ready':
-      return children(state.value);
-    case 'failed':
-      return (
+  const {repository} = useContent();
+  return (
+    <ResourceLoader
+      resource={repository.getGradeResource(grade)}
+      renderValue={children}
+      renderFailure={retry => (
         <FailureScreen
           title={statusStrings.contentUnreadableTitle}
           message={statusStrings.contentUnreadableMessage}
           grade={grade}
-          onRetry={state.retry}
+          onRetry={retry}
           onBack={onBack}
         />
-      );
-  }
+      )}
+    />
+  );
 }

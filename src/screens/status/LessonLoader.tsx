@@ -10,8 +10,7 @@ import type {
 } from '../../services/contentRepository';
 import {statusStrings} from '../../strings/children';
 import {FailureScreen} from './FailureScreen';
-import {LoadingScreen} from './LoadingScreen';
-import {useResource} from './useResource';
+import {ResourceLoader} from './ResourceLoader';
 
 interface LessonLoaderProps {
   location: LessonLocation;
@@ -37,18 +36,15 @@ export function LessonLoader({
   children,
 }: LessonLoaderProps): ReactElement {
   const {repository} = useContent();
-  const state = useResource(
-    useMemo(
-      () => repository.getLessonResource({grade, lessonId}),
-      [grade, lessonId, repository],
-    ),
+  const resource = useMemo(
+    () => repository.getLessonResource({grade, lessonId}),
+    [grade, lessonId, repository],
   );
-  switch (state.status) {
-    case 'loading':
-      return <LoadingScreen />;
-    case 'ready':
-      return children(state.value);
-    case 'failed':
-      return <UnreadableLesson grade={grade} />;
-  }
+  return (
+    <ResourceLoader
+      resource={resource}
+      renderValue={children}
+      renderFailure={() => <UnreadableLesson grade={grade} />}
+    />
+  );
 }

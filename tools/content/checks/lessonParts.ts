@@ -76,7 +76,7 @@ export function isSilentDistractor({role, exercise}: LessonText): boolean {
   return role === 'distractor' && exercise !== undefined && isSilent(exercise);
 }
 
-export interface LocatedImage {
+interface LocatedImage {
   image: ImageSource;
   keyPath: KeyPath;
 }

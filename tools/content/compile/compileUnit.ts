@@ -15,7 +15,7 @@ export interface CompiledUnit extends FileAssets {
   exercises: Exercise[];
 }
 
-export function getExerciseId(lessonId: string, exerciseIndex: number): string {
+function getExerciseId(lessonId: string, exerciseIndex: number): string {
   return `${lessonId}-${exerciseIndex + 1}`;
 }
 

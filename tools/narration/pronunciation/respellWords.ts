@@ -10,7 +10,7 @@ import {
 /** Returns eSpeak's phonemes for each of `words`. */
 export type PhonemeReader = (words: string[]) => string[];
 
-export type Respellings = {
+type Respellings = {
   respellings: Map<string, string>;
   /** Why each remaining word has no respelling. */
   errors: Map<string, string>;

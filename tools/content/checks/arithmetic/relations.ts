@@ -9,7 +9,7 @@ import {
 } from './expression';
 
 /** An equation or comparison whose two sides have known values. */
-export interface Relation {
+interface Relation {
   text: string;
   isTrue: boolean;
 }
