@@ -4,7 +4,7 @@ lessons:
     title: Duminica, zi de sărbătoare
     image: church
     intro:
-      - text: Creștinii cred că Iisus a înviat într-o duminică. De aceea, îi spun Ziua Domnului. Dimineața, clopotele îi cheamă la biserică, la slujba numită Sfânta Liturghie.
+      - text: Creștinii cred că Iisus a înviat într-o duminică. De aceea, o numesc Ziua Domnului. Dimineața, clopotele îi cheamă la biserică, la slujba numită Sfânta Liturghie.
         image: wooden_church
       - text: Apoi familia ia masa împreună. Este o zi pentru odihnă, pentru cei dragi și pentru fapte bune.
         image: {kind: row, images: [church, fork_and_knife_with_plate, people_hugging]}
@@ -45,7 +45,7 @@ lessons:
     intro:
       - text: Biblia povestește că Dumnezeu l-a trimis pe îngerul Gavriil în orașul Nazaret, la Fecioara Maria. „Bucură-te!”, i-a spus el.
         image: wing
-      - text: Îngerul a vestit-o că Îl va naște pe Fiul lui Dumnezeu și Îi va pune numele Iisus. Maria s-a mirat, apoi a primit vestea cu încredere.
+      - text: Îngerul i-a vestit că Îl va naște pe Fiul lui Dumnezeu și Îi va pune numele Iisus. Maria s-a mirat, apoi a primit vestea cu încredere.
         image: sparkles
       - text: Creștinii sărbătoresc Buna Vestire pe 25 martie, cu nouă luni înainte de Crăciun.
         image: {kind: timeline, events: [{time: 25 martie, label: Buna Vestire}, {time: 25 dec., label: Crăciunul}]}
@@ -75,7 +75,7 @@ lessons:
           - [Maria, mama]
           - [Iisus, Pruncul]
       - type: countTap
-        prompt: Atinge o stea pentru fiecare lună de la Buna Vestire la Crăciun.
+        prompt: Câte luni trec de la Buna Vestire la Crăciun? Atinge tot atâtea stele.
         image: star
         count: 9
         shown: 12
@@ -123,7 +123,7 @@ lessons:
         items: [{image: door, text: Bat la ușă.}, {image: musical_notes, text: Cântă colindul.}, {image: red_apple, text: Primesc mere și colaci.}, {image: waving_hand, text: Mulțumesc și pleacă.}]
       - type: fillBlank
         sentence: Datinile sunt ___ păstrate din bătrâni.
-        image: romanian_blouse
+        image: hora_dance
         hint: Colindatul este una dintre ele.
         answer: obiceiuri
         distractors: [jucării, haine]
