@@ -83,7 +83,7 @@ lessons:
     intro:
       - text: Când strângem zece unități, trecem o zece mai departe. Aici, 8 + 5 = 13. Scriem 3 și adăugăm 1 la zeci. La fel, zece zeci fac o sută.
         image: {kind: columnOperation, operands: [248, 135], operator: +, showResult: true}
-      - text: La scădere, dacă unitățile nu ajung, desfacem o zece. Aici, 12 - 7 = 5, iar din cele 6 zeci rămân 5.
+      - text: La scădere, dacă unitățile nu ajung, desfacem o zece. Aici, 12 - 7 = 5, iar din cele 6 zeci rămân 5. Dacă nu ajung zecile, desfacem o sută.
         image: {kind: columnOperation, operands: [462, 127], operator: '-', showResult: true}
     exercises:
       - type: countTap
@@ -128,7 +128,7 @@ lessons:
     intro:
       - text: Ca să afli un termen al adunării, scazi din sumă termenul cunoscut. Aici lipsește 200, fiindcă 500 - 300 = 200.
         image: {kind: segments, rows: [{parts: [3, 2], partLabels: [300, '?']}], total: 500}
-      - text: La scădere, afli descăzutul adunând diferența cu scăzătorul. Afli scăzătorul luând diferența din descăzut.
+      - text: Ca să afli descăzutul, aduni diferența cu scăzătorul. Aici, 400 + 100 = 500. Ca să afli scăzătorul, iei diferența din descăzut.
         image: {kind: text, text: '? - 100 = 400'}
     exercises:
       - type: fillBlank
