@@ -23,7 +23,7 @@ lessons:
         prompt: Cu ce linie desenezi dinții ferăstrăului?
         image: carpentry_saw
         answer: {image: {kind: line, name: broken}}
-        distractors: [{image: {kind: line, name: wavy}}, {image: {kind: line, name: straight}}]
+        distractors: [{image: {kind: line, name: curved}}, {image: {kind: line, name: straight}}]
         hint: Dinții lui sunt ascuțiți.
       - type: trace
         prompt: Desenează munții cu o linie frântă.
@@ -82,7 +82,7 @@ lessons:
         distractors: [neregulată, rotundă]
         hint: Laturile lui sunt drepte și egale.
       - type: memory
-        prompt: Găsește formele din natură la fel.
+        prompt: Găsește perechile de forme din natură.
         cards: [{image: maple_leaf}, {image: cloud}, {image: spiral_shell}, {image: rock}]
 
   - id: g1-visual-arts-hasurez-cu-creionul
@@ -195,12 +195,12 @@ lessons:
         prompt: Cum faci amprenta unei frunze?
         items:
           - {image: green_leaf, text: Aleg o frunză.}
-          - {image: paintbrush, text: O dau cu vopsea.}
+          - {image: paintbrush, text: O ung cu vopsea.}
           - {image: palm_down_hand, text: O apăs pe foaie.}
           - {image: up_arrow, text: O ridic încet.}
         hint: Fără vopsea, frunza nu lasă urmă.
       - type: countTap
-        prompt: Ștampilează 6 stele pe felicitare.
+        prompt: Atinge 6 stele, ca și cum le-ai ștampila.
         image: star
         count: 6
         shown: 9
@@ -230,7 +230,7 @@ lessons:
     intro:
       - text: Nicolae Grigorescu a fost un mare pictor român. Îi plăcea să picteze afară, în lumina zilei, sate, ciobani și țărănci.
         image: artist
-      - text: A pictat de multe ori care cu boi, mergând agale pe drumuri de țară. Un tablou cu un colț de natură se numește peisaj.
+      - text: În multe tablouri a pictat un car cu boi, mergând agale pe un drum de țară. Un tablou cu un colț de natură se numește peisaj.
         image: ox_cart
     exercises:
       - type: fillBlank
@@ -248,7 +248,7 @@ lessons:
         prompt: Lui Grigorescu îi plăcea să picteze viața de la sat.
         image: peasant_house
         answer: true
-        hint: Unde întâlnești ciobani și care?
+        hint: Unde întâlnești ciobani și țărănci?
       - type: memory
         prompt: Găsește ce vedea pictorul la țară.
         pairs: [[{image: ox_cart}, car], [{image: well}, fântână], [{image: ewe}, oaie], [{image: hill}, dealuri]]
