@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import {BLANK, splitDisplayedWords} from '../domain/content/narration';
 import {useSpeechState} from '../services/speechState';
-import {commonStrings} from '../strings/common';
+import {commonStrings, joinClitics} from '../strings/common';
 import {colors} from '../theme/colors';
 import {textVariants, type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
@@ -109,7 +109,7 @@ export function LessonText({
   }
 
   if (blank === undefined && !FRACTION_PATTERN.test(text)) {
-    return renderText(highlightWord(text, spokenWordIndex), [
+    return renderText(highlightWord(joinClitics(text), spokenWordIndex), [
       {fontSize, lineHeight},
       isVoiceless && styles.highlight,
     ]);

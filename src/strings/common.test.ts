@@ -1,4 +1,4 @@
-import {formatCount} from './common';
+import {formatCount, joinClitics} from './common';
 
 test.each([
   [0, '0 stele'],
@@ -10,4 +10,14 @@ test.each([
   [120, '120 de stele'],
 ])('a count of %i reads "%s"', (count, expectedText) => {
   expect(formatCount(count, 'stea', 'stele')).toBe(expectedText);
+});
+
+test('a clitic is joined to its word', () => {
+  expect(joinClitics('S-a dus într-o zi')).toBe(
+    'S-\u2060a dus într-\u2060o zi',
+  );
+});
+
+test('a compound name can still break at its hyphen', () => {
+  expect(joinClitics('Bistrița-Năsăud')).toBe('Bistrița-Năsăud');
 });

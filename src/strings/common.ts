@@ -40,3 +40,14 @@ export const commonStrings = {
   formatStreak: (count: number): string =>
     `${formatCount(count, 'zi', 'zile')} la rând`,
 };
+
+const WORD_JOINER = '\u2060';
+
+/** Forbids a line break at the hyphen of a clitic, as in „s-a” or „dă-mi”, where it is a spelling mistake. */
+export function joinClitics(text: string): string {
+  return text.replace(/\p{L}+(-\p{L}+)+/gu, word =>
+    word.split('-').some(part => part.length <= 2)
+      ? word.replaceAll('-', `-${WORD_JOINER}`)
+      : word,
+  );
+}

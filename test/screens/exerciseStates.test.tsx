@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {EXERCISE_TYPES} from '../../src/domain/content/exercise';
+import {joinClitics} from '../../src/strings/common';
 import {answerExercise, enterAnswer} from '../support/answerExercise';
 import {pressButton} from '../support/renderApp';
 import {getFixtureExercise, renderExercise} from '../support/renderExercise';
@@ -45,7 +46,7 @@ describe.each(RETRYABLE_TYPES)('%s', type => {
     await renderExercise(exercise);
     await answerExercise(exercise, false);
     expect(screen.getAllByLabelText(/, mai încearcă$/)).not.toHaveLength(0);
-    expect(screen.getByText(exercise.hintText)).toBeOnTheScreen();
+    expect(screen.getByText(joinClitics(exercise.hintText))).toBeOnTheScreen();
   });
 
   test('the retry needs a new answer', async () => {
