@@ -20,7 +20,7 @@ lessons:
         answer: primarul
         distractors: [polițistul, medicul, poștașul]
       - type: dragMatch
-        prompt: De ce sărbătoare ține fiecare tradiție?
+        prompt: La ce sărbătoare întâlnești fiecare tradiție?
         hint: Una este iarna, iar două sunt primăvara.
         pairs:
           - [{image: sorcova, text: sorcova}, Anul Nou]
@@ -48,7 +48,7 @@ lessons:
     title: Drapelul, stema și imnul României
     image: flag_romania
     intro:
-      - text: Drapelul are trei benzi verticale, albastră lângă lance, apoi galbenă și roșie. Ziua Națională, 1 Decembrie, amintește de Marea Unire din 1918.
+      - text: Drapelul are trei benzi verticale. De la lance, adică de la băț, culorile sunt albastru, galben și roșu. Ziua Națională, 1 Decembrie, amintește de Marea Unire din 1918.
         image: flag_romania
       - text: Stema are o acvilă de aur. Pe pieptul ei sunt semnele provinciilor, precum bourul Moldovei, turnurile Transilvaniei și delfinii ținuturilor de la mare.
         image: eagle
@@ -74,11 +74,11 @@ lessons:
         hint: Titlul imnului este un îndemn la trezire.
         explanation: Imnul României este „Deșteaptă-te, române!”.
       - type: fillBlank
-        sentence: Versurile imnului au fost scrise de Andrei ___.
+        sentence: Versurile imnului au fost scrise de ___.
         image: scroll
         hint: Numele lui amintește de un râu din Transilvania.
-        answer: Mureșanu
-        distractors: [Alecsandri, Coșbuc, Eminescu]
+        answer: Andrei Mureșanu
+        distractors: [George Coșbuc, Mihai Eminescu]
       - type: dragMatch
         prompt: Ce ținut reprezintă fiecare semn de pe stemă?
         hint: Începe cu animalele care trăiesc în apă.

@@ -78,8 +78,8 @@ lessons:
         answer: <en:March>
         distractors: [<en:May>, <en:January>]
       - type: countTap
-        prompt: A câta lună este <en:September>? Atinge tot atâtea frunze.
-        image: maple_leaf
+        prompt: A câta lună este <en:September>? Atinge tot atâtea ghinde.
+        image: acorn
         count: 9
         shown: 12
         hint: Numără lunile începând cu <en:January>.
