@@ -46,7 +46,7 @@ lessons:
     title: Compar și ordonez până la 10 000
     image: balance_scale
     intro:
-      - text: Numărul cu mai multe cifre este mai mare. Dacă au tot atâtea cifre, le comparăm de la stânga, până la prima diferență.
+      - text: Dintre două numere, este mai mare cel cu mai multe cifre. Dacă au tot atâtea cifre, le comparăm de la stânga, până la prima diferență.
         image: {kind: text, text: 4 512 > 4 498}
     exercises:
       - type: fillBlank

@@ -158,7 +158,7 @@ lessons:
         answer: patru
         distractors: [două, trei, opt]
       - type: countTap
-        prompt: Axa de simetrie lasă câte 7 pătrățele de fiecare parte. Atinge totalul.
+        prompt: Un model simetric are 7 pătrățele în stânga axei. Atinge câte are în total.
         image: green_square
         count: 14
         shown: 18

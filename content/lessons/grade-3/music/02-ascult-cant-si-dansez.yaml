@@ -40,7 +40,7 @@ lessons:
         answer: true
         hint: Metalul sună numai cât timp vibrează.
       - type: countTap
-        prompt: Bați toba la fiecare al doilea pas. Atinge bătăile din 10 pași.
+        prompt: Faci 10 pași și bați toba o dată la doi pași. Atinge câte bătăi se aud.
         hint: Grupează pașii câte doi.
         image: drum
         count: 5
@@ -49,7 +49,7 @@ lessons:
     title: Solist, duet și cor
     image: microphone
     intro:
-      - text: Solistul cântă singur. Doi interpreți formează un duet, trei, un trio, iar patru, un cvartet.
+      - text: Solistul cântă singur. Doi interpreți formează un duet. Trei formează un trio, iar patru, un cvartet.
         image: singer
       - text: Corul are multe voci și este condus de dirijor. La unison, toți cântă aceeași melodie deodată. În canon, grupele o încep pe rând.
         image: {kind: row, images: [girl, boy, child, girl, boy]}
@@ -93,7 +93,7 @@ lessons:
     title: Hora, sârba și brâul
     image: hora_dance
     intro:
-      - text: Hora se joacă de obicei domol, în cerc, de mână. Sârba este iute și săltată, cu mâinile pe umerii vecinilor.
+      - text: La horă, dansatorii se țin de mână și joacă în cerc, de obicei domol. Sârba este iute și săltată, cu mâinile pe umerii vecinilor.
         image: hora_dance
       - text: La brâu, dansatorii stau în șir și, după obiceiul vechi, se țin de cingători. Le cântă taraful, un grup de lăutari cu vioară, cobză și țambal.
         image: {kind: row, images: [violin, cobza]}
