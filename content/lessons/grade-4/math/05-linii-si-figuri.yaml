@@ -122,7 +122,7 @@ lessons:
         answer: true
         hint: Verifică dacă laturile opuse sunt paralele.
       - type: countTap
-        prompt: Atinge creioanele pentru 3 romburi separate, cu un creion pe latură.
+        prompt: Un creion este o latură. Atinge creioanele pentru 3 romburi separate.
         image: pencil
         count: 12
         shown: 16
@@ -180,7 +180,7 @@ lessons:
           - [{image: {kind: shape, name: square}}, patru]
           - [{image: {kind: shape, name: circle}}, nenumărate]
       - type: fillBlank
-        sentence: Ca desenul să fie simetric, mai colorezi cel puțin ___ pătrățele.
+        sentence: Ca desenul să fie simetric față de axă, mai colorezi cel puțin ___ pătrățele.
         image: {kind: grid, rows: ['..vv..', '.vvv..', 'vvvv..', '..vv..'], axis: vertical}
         hint: Pe fiecare rând, compară stânga cu dreapta.
         answer: 3

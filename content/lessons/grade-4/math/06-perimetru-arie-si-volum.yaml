@@ -27,7 +27,7 @@ lessons:
         hint: Terenul are patru laturi.
         explanation: Un tur are 120 m, fiindcă parcurgi două lungimi și două lățimi.
       - type: countTap
-        prompt: Sădești brazi din 4 în 4 m, pe un perimetru de 48 m. Atinge câți sădești.
+        prompt: Pe un perimetru de 48 m pui câte un brad la fiecare 4 m. Atinge brazii.
         image: evergreen_tree
         count: 12
         shown: 16
@@ -166,9 +166,9 @@ lessons:
         hint: Se schimbă numărul cubulețelor?
         explanation: Volumul rămâne de 8 cubulețe. Se schimbă doar forma.
       - type: order
-        prompt: Așază cutiile de la volumul mic la cel mare.
+        prompt: Așază cutiile cu cuburi de la volumul mic la cel mare.
         hint: Înmulțește straturile cu numărul de cuburi din strat.
-        items: [5 straturi de câte 3 cuburi, 2 straturi de câte 9 cuburi, 4 straturi de câte 6 cuburi]
+        items: [5 straturi de câte 3, 2 straturi de câte 9, 4 straturi de câte 6]
       - type: fillBlank
         sentence: Într-o cutie încap 40 de cubulețe. După ce pui acest bloc, mai încap ___.
         image: {kind: cubes, length: 4, width: 2, height: 3}
