@@ -9,18 +9,21 @@ const MAXIMUM_PRACTICE_LESSON_COUNT = 5;
 /** A last score from this value up earns every star and needs no practice. */
 const MASTERY_SCORE = 90;
 
+const knownLessonIdsByCatalog = new WeakMap<Catalog, Set<string>>();
+
 /** A lesson with the unit that contains it. */
 interface UnitLesson {
   unit: Unit;
   lesson: LessonSummary;
 }
 
+type PracticeLesson = UnitLesson & {lastScore: number};
+
 export interface Completion {
   completedCount: number;
   lessonCount: number;
   /** An integer that is 0 only with no lesson completed and 100 only with all. */
   percentage: number;
-  starCount: number;
 }
 
 type LessonAccess = Pick<Profile, 'allLessonsOpen'>;
@@ -123,7 +126,6 @@ export function getSubjectCompletion(
       completedCount === 0
         ? 0
         : Math.max(1, Math.floor((completedCount * 100) / lessonIds.length)),
-    starCount: sumStars(lessonIds, results),
   };
 }
 
@@ -132,10 +134,14 @@ export function getTotalStars(
   catalog: Catalog,
   results: LessonResults,
 ): number {
-  return sumStars(
-    catalog.courses.flatMap(course => course.lessonIds),
-    results,
-  );
+  const knownLessonIds = getKnownLessonIds(catalog);
+  let starCount = 0;
+  for (const lessonId in results) {
+    if (knownLessonIds.has(lessonId)) {
+      starCount += results[lessonId]?.bestStars ?? 0;
+    }
+  }
+  return starCount;
 }
 
 /** Returns the played lessons with the lowest last scores, lowest first. */
@@ -143,16 +149,25 @@ export function findPracticeLessons(
   units: readonly Unit[],
   results: LessonResults,
   profile: SubjectAccess,
-): (UnitLesson & {lastScore: number})[] {
-  return listShownLessons(units, profile)
-    .flatMap(unitLesson => {
-      const result = results[unitLesson.lesson.id];
-      return result && result.lastScore < MASTERY_SCORE
-        ? [{...unitLesson, lastScore: result.lastScore}]
-        : [];
-    })
-    .sort((first, second) => first.lastScore - second.lastScore)
-    .slice(0, MAXIMUM_PRACTICE_LESSON_COUNT);
+): PracticeLesson[] {
+  const lowest: PracticeLesson[] = [];
+  // A lesson enters the list only with a score below this limit, which falls once the list is full.
+  let scoreLimit = MASTERY_SCORE;
+  for (const unit of units.filter(({subjectId}) =>
+    isSubjectShown(subjectId, profile),
+  )) {
+    for (const lesson of unit.lessons) {
+      const lastScore = results[lesson.id]?.lastScore ?? MASTERY_SCORE;
+      if (lastScore < scoreLimit) {
+        lowest.push({unit, lesson, lastScore});
+        lowest.sort((first, second) => first.lastScore - second.lastScore);
+        lowest.splice(MAXIMUM_PRACTICE_LESSON_COUNT);
+        scoreLimit =
+          lowest[MAXIMUM_PRACTICE_LESSON_COUNT - 1]?.lastScore ?? MASTERY_SCORE;
+      }
+    }
+  }
+  return lowest;
 }
 
 function isSubjectShown(subjectId: SubjectId, profile: SubjectAccess): boolean {
@@ -171,11 +186,12 @@ function getCourseLessonIds(
   );
 }
 
-function sumStars(lessonIds: string[], results: LessonResults): number {
-  return lessonIds.reduce(
-    (sum, lessonId) => sum + getBestStars(results, lessonId),
-    0,
-  );
+function getKnownLessonIds(catalog: Catalog): Set<string> {
+  const lessonIds =
+    knownLessonIdsByCatalog.get(catalog) ??
+    new Set(catalog.courses.flatMap(course => course.lessonIds));
+  knownLessonIdsByCatalog.set(catalog, lessonIds);
+  return lessonIds;
 }
 
 function listLessons(units: readonly Unit[]): UnitLesson[] {

@@ -5,13 +5,16 @@ import {
   type Assistant,
   type CommonLines,
 } from '../domain/content/assistant';
-import type {Exercise} from '../domain/content/exercise';
-import type {NarrationLine, NarrationLines} from '../domain/content/narration';
+import {exerciseSchema, type Exercise} from '../domain/content/exercise';
+import {
+  narrationLineSchema,
+  type NarrationLine,
+} from '../domain/content/narration';
 import {
   catalogSchema,
   gradeIndexSchema,
   packPaths,
-  unitFileSchema,
+  lessonSchema,
   type Catalog,
   type Lesson,
   type Unit,
@@ -52,37 +55,41 @@ export interface ContentRepository {
 /** Only the unit opened last stays loaded, so its lines replace the previous unit's. */
 const UNIT_LINES_KEY = 'unit';
 
-function getById<Element extends {id: string}>(
-  elements: Element[],
+/** A unit's lessons and exercises, and any file's lines, are validated only when they are used. */
+const entriesSchema = v.array(v.looseObject({id: v.string()}));
+const unitEntriesSchema = v.object({
+  lessons: entriesSchema,
+  exercises: entriesSchema,
+});
+
+function parseEntry<Entry>(
+  schema: v.GenericSchema<unknown, Entry>,
+  entries: v.InferOutput<typeof entriesSchema>,
   id: string,
-): Element {
-  const element = elements.find(candidate => candidate.id === id);
-  if (element === undefined) {
-    throw new Error(`The unit file has no entry with id "${id}".`);
-  }
-  return element;
+): Entry {
+  return v.parse(
+    schema,
+    entries.find(entry => entry.id === id),
+  );
 }
 
 export function createContentRepository(
   contentSource: ContentSource,
 ): ContentRepository {
-  const linesByFile = new Map<string, NarrationLines>();
+  const linesByFile = new Map<string, Record<string, unknown> | undefined>();
   const gradeResources = new Map<Grade, Resource<GradeContent>>();
   let lastLesson:
     | {lessonId: string; resource: Resource<LessonContent>}
     | undefined;
 
-  async function readFile<File extends {lines: NarrationLines}>(
+  async function readFile<File>(
     path: string,
     schema: v.GenericSchema<unknown, File>,
     linesKey: string = path,
   ): Promise<File> {
-    const file = v.parse(
-      schema,
-      JSON.parse(await contentSource.readPackFile(path)),
-    );
-    linesByFile.set(linesKey, file.lines);
-    return file;
+    const {lines, ...file} = JSON.parse(await contentSource.readPackFile(path));
+    linesByFile.set(linesKey, lines);
+    return v.parse(schema, file);
   }
 
   async function readSharedContent(): Promise<SharedContent> {
@@ -114,11 +121,13 @@ export function createContentRepository(
     }
     const file = await readFile(
       packPaths.getUnitPath(unit.id),
-      unitFileSchema,
+      unitEntriesSchema,
       UNIT_LINES_KEY,
     );
-    const lesson = getById(file.lessons, lessonId);
-    const exercises = lesson.exerciseIds.map(id => getById(file.exercises, id));
+    const lesson = parseEntry(lessonSchema, file.lessons, lessonId);
+    const exercises = lesson.exerciseIds.map(id =>
+      parseEntry(exerciseSchema, file.exercises, id),
+    );
     return {...gradeContent, unit, lesson, exercises};
   }
 
@@ -143,7 +152,9 @@ export function createContentRepository(
   }
 
   function findLine(audioId: string): NarrationLine | undefined {
-    return [...linesByFile.values()].find(lines => audioId in lines)?.[audioId];
+    return [...linesByFile.values()]
+      .map(lines => lines?.[audioId])
+      .find(line => v.is(narrationLineSchema, line));
   }
 
   return {

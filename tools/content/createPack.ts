@@ -3,9 +3,9 @@ import {
   assistantFileSchema,
   commonFileSchema,
 } from '../../src/domain/content/assistant';
-import type {
-  NarrationLine,
-  NarrationLines,
+import {
+  narrationLineSchema,
+  type NarrationLine,
 } from '../../src/domain/content/narration';
 import {
   catalogSchema,
@@ -72,20 +72,24 @@ export function createPack(
 ): Pack {
   const jsonTexts = new Map<string, string>();
 
-  function addFile<File extends {lines: NarrationLines}>(
+  function addFile<File extends object>(
     packPath: string,
     schema: v.GenericSchema<unknown, File>,
-    fields: Omit<File, 'lines'>,
+    fields: File,
     compiledLines: Iterable<CompiledLine>,
   ): void {
-    const lines: NarrationLines = {};
+    const lines: Record<string, NarrationLine> = {};
     for (const {audioId, text, spokenSegments} of compiledLines) {
       const wordTimings = wordTimingsById.get(audioId) ?? null;
-      lines[audioId] = {text, spokenSegments, wordTimings};
+      lines[audioId] = v.parse(narrationLineSchema, {
+        text,
+        spokenSegments,
+        wordTimings,
+      });
     }
     jsonTexts.set(
       packPath,
-      JSON.stringify(v.parse(schema, {...fields, lines})),
+      JSON.stringify({...v.parse(schema, fields), lines}),
     );
   }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {gradeSchema} from '../grade';
-import {narrationLinesSchema, spokenTextSchema} from './narration';
+import {spokenTextSchema} from './narration';
 
 /** The events for which every assistant has lines of its own. */
 export const PHRASE_EVENTS = [
@@ -48,7 +48,6 @@ export const assistantFileSchema = v.object({
       v.pipe(v.array(spokenTextSchema), v.minLength(1)),
     ),
   ),
-  lines: narrationLinesSchema,
 });
 export type Assistant = v.InferOutput<typeof assistantFileSchema>;
 
@@ -85,6 +84,5 @@ export const commonFileSchema = v.object({
   numberLines: v.array(spokenTextSchema),
   /** Element `n - 1` announces a streak of `n` days. */
   streakLines: v.array(spokenTextSchema),
-  lines: narrationLinesSchema,
 });
 export type CommonLines = v.InferOutput<typeof commonFileSchema>;

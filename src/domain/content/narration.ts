@@ -9,17 +9,14 @@ const spokenSegmentSchema = v.object({
 });
 export type SpokenSegment = v.InferOutput<typeof spokenSegmentSchema>;
 
-const narrationLineSchema = v.object({
+/** Besides its own fields, each pack file has `lines`: the lines that it refers to, by audio id. */
+export const narrationLineSchema = v.object({
   text: v.string(),
   spokenSegments: v.array(spokenSegmentSchema),
   /** `[startMs, endMs]` of each displayed word at rate 1; null when the line has no clip. */
   wordTimings: v.nullable(v.array(v.tuple([v.number(), v.number()]))),
 });
 export type NarrationLine = v.InferOutput<typeof narrationLineSchema>;
-
-/** The lines that one pack file refers to, by audio id. */
-export const narrationLinesSchema = v.record(v.string(), narrationLineSchema);
-export type NarrationLines = v.InferOutput<typeof narrationLinesSchema>;
 
 export const spokenTextSchema = v.object({
   text: v.string(),

@@ -4,11 +4,7 @@ import {hueSchema} from '../hue';
 import {subjectIdSchema, type SubjectId} from '../subject';
 import {exerciseSchema, illustrationSchema} from './exercise';
 import {createListSchema} from './listSchema';
-import {
-  narrationLinesSchema,
-  spokenTextSchema,
-  type SpokenText,
-} from './narration';
+import {spokenTextSchema, type SpokenText} from './narration';
 
 export const PACK_FORMAT_VERSION = 1;
 
@@ -67,7 +63,6 @@ export const catalogSchema = v.object({
       lessonIds: v.array(v.string()),
     }),
   ),
-  lines: narrationLinesSchema,
 });
 export type Catalog = v.InferOutput<typeof catalogSchema>;
 
@@ -92,7 +87,6 @@ export const gradeIndexSchema = v.object({
   grade: gradeSchema,
   /** Sorted by subject, then by `order`. */
   units: v.array(unitSchema),
-  lines: narrationLinesSchema,
 });
 
 const introCardSchema = v.object({
@@ -100,7 +94,7 @@ const introCardSchema = v.object({
   illustration: illustrationSchema,
 });
 
-const lessonSchema = v.object({
+export const lessonSchema = v.object({
   ...lessonSummarySchema.entries,
   unitId: v.string(),
   order: v.number(),
@@ -116,7 +110,6 @@ export type Lesson = v.InferOutput<typeof lessonSchema>;
 export const unitFileSchema = v.object({
   lessons: v.array(lessonSchema),
   exercises: v.array(exerciseSchema),
-  lines: narrationLinesSchema,
 });
 export type UnitFile = v.InferOutput<typeof unitFileSchema>;
 
