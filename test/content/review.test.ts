@@ -63,6 +63,16 @@ describe('the review sheet', () => {
     ).not.toContain('a) 1 b) 2 c) 3');
   });
 
+  test('prints the spoken text of a picture whose clip another line shares', () => {
+    const lessons = createReview(
+      createChoice({
+        answer: {image: 'delivery_truck', say: 'camion'},
+        explanation: '<say:___mion|camion>',
+      }),
+    );
+    expect(formatReviewSheet(lessons)).toContain('[delivery_truck] (camion)');
+  });
+
   test('prints memory pairs', () => {
     const memory = {
       type: 'memory',

@@ -25,13 +25,13 @@ const INSTRUCTIONS = `Solve each exercise. In a file, write one line an exercise
 Then run this command again with --answers FILE. [x] is a picture or figure; (x) is spoken, not shown.`;
 
 export function listReviewLessons(units: CompiledUnit[]): ReviewLesson[] {
-  return units.flatMap(({file, lessons, exercises, lines}) =>
+  return units.flatMap(({file, lessons, exercises}) =>
     lessons.map((lesson, lessonIndex) => {
       const lessonCode = hashText(lesson.id).slice(0, LESSON_CODE_LENGTH);
       const questions = exercises
         .filter(exercise => lesson.exerciseIds.includes(exercise.id))
         .map((exercise, index) => ({
-          ...createReviewQuestion(exercise, lines),
+          ...createReviewQuestion(exercise),
           shortId: `${lessonCode}.${index + 1}`,
           line: file.getLine(['lessons', lessonIndex, 'exercises', index]),
         }));

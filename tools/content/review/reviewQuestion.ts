@@ -4,7 +4,6 @@ import {
   type Illustration,
   type Item,
 } from '../../../src/domain/content/exercise';
-import type {NarrationLine} from '../../../src/domain/content/narration';
 import {createDisplayOrder} from '../../../src/domain/exercises/displayOrder';
 import {hashText} from '../hashText';
 
@@ -16,8 +15,6 @@ export interface ReviewQuestion {
   /** The lettered items, in the order of their letters. */
   items: Item[];
 }
-
-type LinesById = Map<string, Pick<NarrationLine, 'text'>>;
 
 const LETTERS = 'abcde';
 
@@ -36,11 +33,11 @@ export function formatIllustration({
   return `[${kind} ${json.slice(1, -1).replace(/"([^",]+)"/g, '$1')}]`;
 }
 
-function formatItem(item: Item, lines: LinesById): string {
-  const spokenText = lines.get(item.audioId ?? '')?.text;
+function formatItem(item: Item): string {
+  // The description of a spoken item without a label is its spoken text.
   const speech =
-    item.label === undefined && spokenText !== undefined
-      ? `(${spokenText})`
+    item.label === undefined && item.audioId !== undefined
+      ? `(${item.description})`
       : '';
   return [formatIllustration(item), item.label, speech]
     .filter(Boolean)
@@ -77,7 +74,7 @@ function getSolution(exercise: Exercise): {items: Item[]; indexes: number[]} {
 }
 
 /** Returns what the exercise shows besides its prompt and its lettered items. */
-function formatDetails(exercise: Exercise, lines: LinesById): string {
+function formatDetails(exercise: Exercise): string {
   switch (exercise.type) {
     case 'choice':
       return (
@@ -101,15 +98,13 @@ function formatDetails(exercise: Exercise, lines: LinesById): string {
     case 'dragMatch':
       return (
         exercise.payload.pairs
-          .map(({left}, index) => `${index + 1}) ${formatItem(left, lines)}`)
+          .map(({left}, index) => `${index + 1}) ${formatItem(left)}`)
           .join(' ') + ' ⇐'
       );
     case 'memory':
       return exercise.payload.pairs
         .map(({left, right}) =>
-          [...new Set([left, right].map(item => formatItem(item, lines)))].join(
-            ' ↔ ',
-          ),
+          [...new Set([left, right].map(item => formatItem(item)))].join(' ↔ '),
         )
         .join(' | ');
     case 'trace':
@@ -119,10 +114,7 @@ function formatDetails(exercise: Exercise, lines: LinesById): string {
   }
 }
 
-export function createReviewQuestion(
-  exercise: Exercise,
-  lines: LinesById,
-): ReviewQuestion {
+export function createReviewQuestion(exercise: Exercise): ReviewQuestion {
   const solution = getSolution(exercise);
   const displayOrder = createDisplayOrder(
     exercise,
@@ -135,10 +127,8 @@ export function createReviewQuestion(
   const text = [
     `${exercise.type}${isSilent ? ', silent' : ''}:`,
     exercise.promptText,
-    formatDetails(exercise, lines).trim(),
-    ...items.map(
-      (item, index) => `${LETTERS[index]}) ${formatItem(item, lines)}`,
-    ),
+    formatDetails(exercise).trim(),
+    ...items.map((item, index) => `${LETTERS[index]}) ${formatItem(item)}`),
   ]
     .filter(Boolean)
     .join(' ');
