@@ -23,7 +23,7 @@ phrases:
   joke:
     - Moldoveanu are 2 544 de metri. E cel mai înalt vârf al țării.
     - Eu nu dorm toată iarna. Doar clipesc foarte, foarte lung.
-    - În Retezat se află Bucura, cel mai întins lac glaciar de la noi.
+    - În Retezat se află <say:Bucura|Búcura>, cel mai întins lac glaciar de la noi.
     - Sfinxul din Bucegi a fost sculptat de vânt și de ploi. Fără grabă.
     - Un pui de urs cântărește la naștere cam o jumătate de kilogram. Am recuperat.
     - Lacul Sfânta Ana stă în craterul unui vulcan. Doarme mai adânc decât mine.

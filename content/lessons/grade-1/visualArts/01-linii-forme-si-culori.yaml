@@ -89,7 +89,7 @@ lessons:
     title: Hașurez cu creionul
     image: crayon
     intro:
-      - text: A hașura înseamnă a umple o formă cu linii așezate una lângă alta. Desenăm conturul, apoi tragem liniile fără să ieșim din el.
+      - text: A <say:hașura|hașurá> înseamnă a umple o formă cu linii așezate una lângă alta. Desenăm conturul, apoi tragem liniile fără să ieșim din el.
         image: {kind: line, name: parallel}
       - text: Liniile dese sau apăsate fac locul mai întunecat. Liniile rare și ușoare îl lasă luminos.
         image: pencil

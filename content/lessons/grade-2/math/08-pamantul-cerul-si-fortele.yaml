@@ -109,7 +109,7 @@ lessons:
         hint: În jurul cui se rotește Luna?
         explanation: Luna este satelitul Pământului. Ea se rotește în jurul lui.
       - type: fillBlank
-        sentence: Soarele este o ___.
+        sentence: Planetele se rotesc în jurul Soarelui, care este o ___.
         image: sun
         hint: Are lumină proprie, ca luminițele de pe cerul nopții.
         answer: stea

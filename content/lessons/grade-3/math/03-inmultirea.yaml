@@ -163,7 +163,7 @@ lessons:
     title: Proprietățile înmulțirii
     image: magic_wand
     intro:
-      - text: Poți schimba ordinea factorilor și îi poți grupa cum vrei, iar produsul rămâne același. Aici sunt 3 × 5 sau 5 × 3 pătrățele.
+      - text: Poți schimba ordinea factorilor și îi poți <say:grupa|grupá> cum vrei, iar produsul rămâne același. Aici sunt 3 × 5 sau 5 × 3 pătrățele.
         image: {kind: grid, rows: [ggggg, ggggg, ggggg]}
       - text: Înmulțit cu 1, un număr rămâne neschimbat. Dacă un factor este 0, produsul este 0.
         image: {kind: table, rows: [[58 × 1, 58 × 0], [58, 0]]}

@@ -96,7 +96,7 @@ lessons:
         image: {kind: timeline, events: [{time: '1', label: introducere}, {time: '2', label: cuprins}, {time: '3', label: încheiere}]}
       - text: Fiecare parte începe cu alineat, adică pe un rând nou, puțin mai la dreapta.
         image: page_facing_up
-    passage: "Într-o dimineață de iulie, am pornit cu tata spre cabană.\nDeodată s-a lăsat ceața și nu am mai văzut poteca. Am zărit însă un triunghi albastru pe un brad. Din semn în semn, am găsit drumul.\nSeara, la un ceai cald, mi-am promis că voi urma mereu marcajele."
+    passage: "Într-o dimineață de iulie, am pornit cu tata spre cabană.\nDeodată s-a lăsat ceața și nu am mai văzut poteca. Am zărit însă un triunghi albastru pe un brad. Din semn în semn, am găsit drumul.\nSeara, la un ceai cald, mi-am promis că voi <say:urma|urmá> mereu marcajele."
     exercises:
       - type: fillBlank
         sentence: Partea cea mai lungă a compunerii este ___.

@@ -82,7 +82,7 @@ lessons:
     title: Grupez factorii și înmulțesc ușor
     image: light_bulb
     intro:
-      - text: Poți schimba ordinea factorilor și îi poți grupa cum vrei, iar produsul rămâne același. Caută perechi care dau 10, 100 sau 1 000.
+      - text: Poți schimba ordinea factorilor și îi poți <say:grupa|grupá> cum vrei, iar produsul rămâne același. Caută perechi care dau 10, 100 sau 1 000.
         image: {kind: table, rows: [[2 × 5, 4 × 25, 8 × 125], [10, 100, 1 000]]}
     exercises:
       - type: dragMatch

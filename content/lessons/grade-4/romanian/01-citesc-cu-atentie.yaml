@@ -131,7 +131,7 @@ lessons:
     title: Portretul unui personaj
     image: framed_picture
     intro:
-      - text: Portretul fizic arată cum este personajul la înfățișare. Portretul moral arată cum este firea lui. Firea o descoperi din fapte și din vorbe.
+      - text: Portretul fizic arată cum este personajul la înfățișare. Portretul moral arată cum este firea lui. Firea o <say:descoperi|descóperi> din fapte și din vorbe.
         image: framed_picture
     passage: Moș Toma, ceasornicarul, este înalt și slab ca un plop. Are părul alb și ochii albaștri. Poate lucra o zi întreagă la o singură rotiță, fără să se supere. Copiilor le repară jucăriile fără să ceară vreun ban. Odată a găsit un inel într-o pendulă și a străbătut tot orașul ca să-l dea înapoi.
     exercises:

@@ -215,7 +215,7 @@ lessons:
       - type: order
         prompt: Așază verbele de la trecut spre viitor.
         hint: Pune în fața lor ieri, acum și mâine.
-        items: [am călătorit, călătoresc, voi călători]
+        items: [am călătorit, călătoresc, voi <say:călători|călătorí>]
       - type: fillBlank
         sentence: Vara trecută, noi ___ Delta Dunării.
         image: pelican
