@@ -2,7 +2,7 @@ import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {ExerciseOf} from '../domain/content/exercise';
 import {getTileGap, type LayoutBox} from './layout/geometry';
-import {hasIllustration} from './layout/itemLayout';
+import {hasIllustration} from './layout/itemMetrics';
 import {createOptionGrid} from './layout/optionGrid';
 import {
   createQuestionCardLayout,
@@ -20,6 +20,9 @@ import type {ExerciseProps} from './types';
 /** The share of the height that the options take below an illustration. */
 const ILLUSTRATED_OPTIONS_SHARE = 0.42;
 const TEXT_OPTIONS_SHARE = 0.25;
+/** The height that a list of sentences must leave to the card; a figure has detail to read. */
+const MINIMUM_PICTURE_CARD_HEIGHT = 96;
+const MINIMUM_FIGURE_CARD_HEIGHT = 144;
 
 function createChoiceLayout(
   {illustration, payload: {options}}: ExerciseOf<'choice'>,
@@ -31,7 +34,16 @@ function createChoiceLayout(
   const share = options.some(hasIllustration)
     ? ILLUSTRATED_OPTIONS_SHARE
     : TEXT_OPTIONS_SHARE;
-  const grid = createOptionGrid(options, box, box.height * share);
+  const minimumCardHeight =
+    illustration.figure === undefined
+      ? MINIMUM_PICTURE_CARD_HEIGHT
+      : MINIMUM_FIGURE_CARD_HEIGHT;
+  const grid = createOptionGrid(
+    options,
+    box,
+    box.height * share,
+    box.height - minimumCardHeight * box.fontScale,
+  );
   const cardHeight = box.height - grid.height - getTileGap(box);
   return {
     grid,

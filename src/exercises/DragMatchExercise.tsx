@@ -8,6 +8,7 @@ import {TileBoard} from './board/TileBoard';
 import {createDragMatchLayout, MATCH_ARROW_WIDTH} from './layout/boardLayout';
 import {getRectStyle} from './layout/geometry';
 import {createItemLayout} from './layout/itemLayout';
+import {hasIllustration} from './layout/itemMetrics';
 import {useLayoutBox} from './layout/useLayoutBox';
 import {getItemName, isItemSpoken, ItemContent} from './shared/ItemContent';
 import {Tile} from './shared/Tile';
@@ -24,6 +25,8 @@ export function DragMatchExercise(
     [payload, box],
   );
   const fixedItems = payload.pairs.map(pair => pair.left);
+  // Pale pictures disappear on the tint of a fixed tile.
+  const fixedItemStatus = fixedItems.some(hasIllustration) ? 'plain' : 'fixed';
   const fixedItemLayout = createItemLayout(
     fixedItems,
     layout.labelRects[0],
@@ -41,7 +44,7 @@ export function DragMatchExercise(
         <Tile
           role="button"
           label={getItemName(item)}
-          status="fixed"
+          status={fixedItemStatus}
           isSpoken={isItemSpoken(item, spokenAudioId)}
           isDisabled={phase !== 'answering'}
           onPress={() => {
@@ -71,7 +74,7 @@ export function DragMatchExercise(
       )}
       layout={layout}
       checkSlots={itemIndexes => checkDragMatchSlots(payload, itemIndexes)}
-      renderRowLabel={renderFixedItem}
+      renderSlotLabel={renderFixedItem}
     />
   );
 }

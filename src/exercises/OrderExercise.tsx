@@ -6,8 +6,9 @@ import {exerciseStrings} from '../strings/exercises';
 import {hues} from '../theme/colors';
 import {radii} from '../theme/layout';
 import {TileBoard} from './board/TileBoard';
-import {createOrderLayout, ORDER_NUMBER_SIZE} from './layout/boardLayout';
+import {ORDER_NUMBER_SIZE} from './layout/boardLayout';
 import {getRectStyle} from './layout/geometry';
+import {createOrderLayout} from './layout/orderLayout';
 import {useLayoutBox} from './layout/useLayoutBox';
 import type {ExerciseProps} from './types';
 
@@ -28,7 +29,7 @@ export function OrderExercise(props: ExerciseProps<'order'>): ReactElement {
       )}
       layout={layout}
       checkSlots={itemIndexes => checkOrderSlots(payload, itemIndexes)}
-      renderRowLabel={slotIndex => (
+      renderSlotLabel={slotIndex => (
         <View
           aria-hidden
           style={[styles.centered, getRectStyle(layout.labelRects[slotIndex])]}>
@@ -47,7 +48,11 @@ export function OrderExercise(props: ExerciseProps<'order'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centered: {alignItems: 'center', justifyContent: 'center'},
+  centered: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   number: {
     width: ORDER_NUMBER_SIZE,
     height: ORDER_NUMBER_SIZE,

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {EXERCISE_TYPES} from '../../src/domain/content/exercise';
 import {joinClitics} from '../../src/strings/common';
 import {answerExercise, enterAnswer} from '../support/answerExercise';
+import {createChoice} from '../support/exerciseBuilders';
 import {pressButton} from '../support/renderApp';
 import {getFixtureExercise, renderExercise} from '../support/renderExercise';
 
@@ -95,3 +96,8 @@ test.each([
     expect(screen.getByRole('button', {name: 'Am înțeles'})).toBeOnTheScreen();
   },
 );
+
+test('each spoken text option shows a speaker icon', async () => {
+  await renderExercise(createChoice(['A', 'B', 'C']));
+  expect(screen.getAllByTestId('speaker-icon')).toHaveLength(3);
+});

@@ -90,6 +90,16 @@ export function drawFigure<Kind extends Figure['kind']>(
   return addMargin(draw(figure, boxAspectRatio), STROKE_MARGIN);
 }
 
+/** Returns the largest factor by which `figure` fits a box of `width` × `height`. */
+export function getFigureScale(
+  figure: Figure,
+  width: number,
+  height: number,
+): number {
+  const drawing = drawFigure(figure, width / height);
+  return Math.min(width / drawing.width, height / drawing.height);
+}
+
 /** Returns the natural width of `figure` divided by its natural height. */
 export function getFigureAspectRatio(figure: Figure): number {
   const {width, height} = drawFigure(figure, WIDE_ASPECT_RATIO);

@@ -23,6 +23,16 @@ export function estimateMaxTextWidth(
   return Math.max(0, ...texts.map(text => estimateTextWidth(text, fontSize)));
 }
 
+/** Puts a space between the thousands, as the lessons write them: 12 500. */
+export function groupDigits(value: number | string): string {
+  return String(value).replace(/\d(?=(\d{3})+\b)/g, '$& ');
+}
+
+/** Returns whether `text` has an operator between spaces, at which a line should not break. */
+export function isCalculation(text: string): boolean {
+  return / [-−+×:=<>] /.test(text);
+}
+
 /** Breaks `text` at spaces. A word above `maxLineLength` gets a line of its own. */
 export function wrapText(text: string, maxLineLength: number): string[] {
   const lines: string[] = [];

@@ -35,8 +35,8 @@ interface TileBoardProps extends ExerciseProps<'order' | 'dragMatch'> {
   slotNames: string[];
   layout: BoardLayout;
   checkSlots: (itemIndexes: number[]) => boolean[];
-  /** Draws what stands at the left of a slot; `pressSlot` sends a selected tile there. */
-  renderRowLabel: (slotIndex: number, pressSlot: () => void) => ReactNode;
+  /** Draws a slot's number or fixed item; `pressSlot` sends a selected tile there. */
+  renderSlotLabel: (slotIndex: number, pressSlot: () => void) => ReactNode;
 }
 
 /** Tiles that the child puts into slots, by dragging or by tapping a tile and then a slot. */
@@ -52,7 +52,7 @@ export function TileBoard({
   slotNames,
   layout: {height, slots, tray},
   checkSlots,
-  renderRowLabel,
+  renderSlotLabel,
 }: TileBoardProps): ReactElement {
   const board = useBoard({
     phase,
@@ -149,7 +149,7 @@ export function TileBoard({
     }
   }
 
-  /** Ends on the boundary between two rows, so it points at no answer. */
+  /** Ends on the boundary between two slots, so it points at no answer. */
   function createDemonstrationStroke(): Point[] {
     const movableRects = displayOrder
       .filter(itemIndex => board.getTileStatus(itemIndex) !== 'locked')
@@ -159,14 +159,16 @@ export function TileBoard({
       slotRects[1],
     );
     const [first, second] = slotRects.map(getCenter);
-    return [getCenter(lowestRect), {x: first.x, y: (first.y + second.y) / 2}];
+    return [
+      getCenter(lowestRect),
+      {x: (first.x + second.x) / 2, y: (first.y + second.y) / 2},
+    ];
   }
 
   return (
     <View style={{height}}>
       {slotRects.map((rect, slotIndex) => (
         <Fragment key={slotIndex}>
-          {renderRowLabel(slotIndex, () => pressSlot(slotIndex))}
           <Slot
             slotIndex={slotIndex}
             name={slotNames[slotIndex]}
@@ -176,6 +178,7 @@ export function TileBoard({
             isOffered={selectedIndex !== null && placement[slotIndex] === null}
             onPress={() => pressSlot(slotIndex)}
           />
+          {renderSlotLabel(slotIndex, () => pressSlot(slotIndex))}
         </Fragment>
       ))}
       {phase === 'answering' &&

@@ -1,3 +1,4 @@
+import {isCalculation} from '../../components/figures/textMetrics';
 import type {ExerciseOf, Item} from '../../domain/content/exercise';
 import {createIndexes} from '../../domain/shuffle';
 import {MINIMUM_ANSWER_SIZE} from '../../theme/layout';
@@ -14,13 +15,17 @@ import {
 } from './geometry';
 import {
   canHoldItems,
+  canHoldSingleLines,
   createItemLayout,
   getLegibility,
-  hasAnyFigure,
-  hasIllustration,
   measureTileHeight,
   type ItemLayout,
 } from './itemLayout';
+import {
+  hasAnyFigure,
+  hasIllustration,
+  measureIllustrations,
+} from './itemMetrics';
 import {createTileGrid, type TileGrid} from './tileGrid';
 
 export interface TilePositions {
@@ -30,7 +35,7 @@ export interface TilePositions {
   hasHandle: boolean;
 }
 
-/** One row per slot, with the row's label at its left, and a tray of unplaced tiles below. */
+/** The slots, each with its label, and a tray of unplaced tiles below. */
 export interface BoardLayout {
   height: number;
   labelRects: Rect[];
@@ -93,10 +98,19 @@ function findTrayGrid(
         Math.min(getMaximumRowHeight(tiles), MAXIMUM_TRAY_TILE_HEIGHT),
     });
   });
+  const calculations = tiles.filter(({label = ''}) => isCalculation(label));
+  // Content above this height is a sentence squeezed into a narrow column.
+  const maximumContentHeight =
+    box.fontScale *
+    (tiles.some(hasIllustration)
+      ? MAXIMUM_TRAY_TILE_HEIGHT
+      : MINIMUM_ANSWER_SIZE);
   const fittingGrid = grids.find(
-    ({height, legibility, cellSize}) =>
+    ({height, legibility, cellSize, itemLayout}) =>
       height <= freeHeight &&
       legibility === 0 &&
+      itemLayout.minimumTileHeight <= maximumContentHeight &&
+      canHoldSingleLines(calculations, cellSize.width, box.fontScale) &&
       Math.min(cellSize.width, cellSize.height) >= getLegibleTileHeight(tiles),
   );
   return fittingGrid ?? null;
@@ -153,7 +167,7 @@ function createBoardLayout(
   };
 }
 
-export function createOrderLayout(
+export function createOrderListLayout(
   items: readonly Item[],
   box: LayoutBox,
 ): BoardLayout {
@@ -206,18 +220,32 @@ export function createDragMatchLayout(
       measureLegibility(fixedItems, labelWidth),
       measureLegibility(tiles, slotWidth),
     );
+    const illustrationSize =
+      measureIllustrations(fixedItems, {
+        width: labelWidth,
+        height: MINIMUM_FIGURE_TILE_HEIGHT,
+      }) +
+      measureIllustrations(tiles, {
+        width: slotWidth,
+        height: MINIMUM_FIGURE_TILE_HEIGHT,
+      });
     return {
       labelWidth,
       slotWidth,
+      illustrationSize,
       minimumHeight: height,
       maximumHeight: getMaximumRowHeight(items),
       legibility,
     };
   });
-  const rows = selectBest(candidates, ({legibility, minimumHeight}) => [
-    legibility,
-    -minimumHeight,
-  ]);
+  const rows = selectBest(
+    candidates,
+    ({legibility, minimumHeight, illustrationSize}) => [
+      legibility,
+      -minimumHeight,
+      illustrationSize,
+    ],
+  );
   const trayGrid = findTrayGrid(
     tiles,
     box,

@@ -1,11 +1,17 @@
-import {getFigureAspectRatio} from '../../components/figures/drawFigure';
-import type {Illustration, Item} from '../../domain/content/exercise';
+import type {Item} from '../../domain/content/exercise';
 import {
   EDGE_DEPTH,
   MINIMUM_ANSWER_SIZE,
   OUTLINE_WIDTH,
 } from '../../theme/layout';
 import {clampValue, selectBest, type Size} from './geometry';
+import {
+  getAspectRatio,
+  getLabels,
+  hasAnyFigure,
+  hasIllustration,
+  measureIllustrations,
+} from './itemMetrics';
 import {
   fitFontSize,
   getMinimumFontSize,
@@ -16,7 +22,7 @@ import {
 } from './textMetrics';
 
 /** How the items of one set arrange their illustration and label inside equal tiles. */
-export interface ItemLayout {
+interface Arrangement {
   direction: 'row' | 'column';
   fontSize: number;
   illustrationSize: Size;
@@ -24,7 +30,12 @@ export interface ItemLayout {
   minimumTileHeight: number;
 }
 
-export const TILE_PADDING = 4;
+export interface ItemLayout extends Arrangement {
+  /** The whole set, whose figures share their scale. */
+  items: readonly Item[];
+}
+
+export const TILE_PADDING = 3;
 export const ILLUSTRATION_GAP = 6;
 const HORIZONTAL_INSET = 2 * (OUTLINE_WIDTH + TILE_PADDING);
 const VERTICAL_INSET = 2 * OUTLINE_WIDTH + EDGE_DEPTH;
@@ -33,40 +44,13 @@ const MINIMUM_ILLUSTRATION_SIZE = 36;
 const MAXIMUM_PICTURE_SIZE = 150;
 const MAXIMUM_ROW_PICTURE_SIZE = 76;
 const ROW_PICTURE_MARGIN = 16;
+const WRAPPED_LABEL_SHARE = 0.6;
 /** The share of a tile that an illustration or an enlarged label fills; the rest is margin. */
 const FILL_RATIO = 0.84;
 const CAPTION_FONT_SIZE = 23;
 const WORD_FONT_SIZE = 28;
 const SYMBOL_FONT_SIZE = 44;
 const MAXIMUM_SYMBOL_LENGTH = 3;
-
-export function hasIllustration({imageId, figure}: Illustration): boolean {
-  return imageId !== undefined || figure !== undefined;
-}
-
-export function hasAnyFigure(items: readonly Item[]): boolean {
-  return items.some(item => item.figure !== undefined);
-}
-
-export function getAspectRatio({figure}: Illustration): number {
-  return figure === undefined ? 1 : getFigureAspectRatio(figure);
-}
-
-function getLabels(items: readonly Item[]): string[] {
-  return items.flatMap(item => item.label ?? []);
-}
-
-/** Returns the side of a square with the area at which `items` draw their smallest illustration. */
-export function measureIllustrations(
-  items: readonly Item[],
-  {width, height}: Size,
-): number {
-  const sides = items.filter(hasIllustration).map(item => {
-    const aspectRatio = getAspectRatio(item);
-    return Math.min(width, height * aspectRatio) / Math.sqrt(aspectRatio);
-  });
-  return sides.length === 0 ? 0 : Math.round(Math.min(...sides));
-}
 
 function measureLabelsHeight(
   labels: string[],
@@ -131,7 +115,7 @@ function createSinglePartLayout(
   items: readonly Item[],
   inner: Size,
   fontScale: number,
-): ItemLayout {
+): Arrangement {
   const labels = getLabels(items);
   const areSymbols = labels.every(
     label => label.length <= MAXIMUM_SYMBOL_LENGTH,
@@ -161,7 +145,7 @@ function createColumnLayout(
   items: readonly Item[],
   inner: Size,
   fontScale: number,
-): ItemLayout {
+): Arrangement {
   const labels = getLabels(items);
   const fontSize = fitLabels(
     labels,
@@ -185,11 +169,13 @@ function createColumnLayout(
   };
 }
 
+/** Reserves `labelShare` of the labels' single-line width; below 1, the labels wrap. */
 function createRowLayout(
   items: readonly Item[],
   inner: Size,
   fontScale: number,
-): ItemLayout {
+  labelShare: number,
+): Arrangement {
   const labels = getLabels(items);
   const sharedWidth = inner.width - ILLUSTRATION_GAP;
   const hasFigure = hasAnyFigure(items);
@@ -203,7 +189,7 @@ function createRowLayout(
     ),
   );
   const width = clampValue(
-    Math.floor(sharedWidth - singleLineWidth),
+    Math.floor(sharedWidth - singleLineWidth * labelShare),
     MINIMUM_ILLUSTRATION_SIZE,
     Math.min(
       height * Math.max(...items.map(getAspectRatio)) + ROW_PICTURE_MARGIN,
@@ -224,7 +210,7 @@ function createRowLayout(
 /** Returns 0 for a layout whose text has the user's size, otherwise the missing dp as a negative number. */
 export function getLegibility(
   items: readonly Item[],
-  layout: ItemLayout,
+  layout: Arrangement,
   fontScale: number,
 ): number {
   return getLabels(items).length === 0
@@ -236,7 +222,7 @@ function createCandidateLayouts(
   items: readonly Item[],
   tileSize: Size,
   fontScale: number,
-): ItemLayout[] {
+): Arrangement[] {
   const inner = {
     width: tileSize.width - HORIZONTAL_INSET,
     height: tileSize.height - VERTICAL_INSET,
@@ -244,10 +230,13 @@ function createCandidateLayouts(
   const hasCaptions = items.some(
     item => item.label !== undefined && hasIllustration(item),
   );
-  const creators = hasCaptions
-    ? [createColumnLayout, createRowLayout]
-    : [createSinglePartLayout];
-  return creators.map(createLayout => createLayout(items, inner, fontScale));
+  return hasCaptions
+    ? [
+        createColumnLayout(items, inner, fontScale),
+        createRowLayout(items, inner, fontScale, 1),
+        createRowLayout(items, inner, fontScale, WRAPPED_LABEL_SHARE),
+      ]
+    : [createSinglePartLayout(items, inner, fontScale)];
 }
 
 export function createItemLayout(
@@ -255,7 +244,7 @@ export function createItemLayout(
   tileSize: Size,
   fontScale: number,
 ): ItemLayout {
-  return selectBest(
+  const arrangement = selectBest(
     createCandidateLayouts(items, tileSize, fontScale),
     layout => [
       Math.min(0, tileSize.height - layout.minimumTileHeight),
@@ -263,6 +252,7 @@ export function createItemLayout(
       measureIllustrations(items, layout.illustrationSize),
     ],
   );
+  return {...arrangement, items};
 }
 
 /** Returns whether tiles of `tileSize` hold all of `items` at the user's text size. */
@@ -275,6 +265,18 @@ export function canHoldItems(
   return (
     layout.minimumTileHeight <= tileSize.height &&
     getLegibility(items, layout, fontScale) === 0
+  );
+}
+
+/** Returns whether tiles of `width` hold each label on one line, at the user's text size. */
+export function canHoldSingleLines(
+  items: readonly Item[],
+  width: number,
+  fontScale: number,
+): boolean {
+  return (
+    getSingleLineFontSize(getLabels(items), width - HORIZONTAL_INSET) >=
+    LESSON_FONT_SIZE * fontScale
   );
 }
 

@@ -6,7 +6,7 @@ import {createTileGrid, type TileGrid} from './tileGrid';
 const COLUMN_COUNTS = [2, 3, 4, 5, 6];
 const MAXIMUM_CARD_RATIO = 1.25;
 /** A grid with full rows wins over one whose cards are larger by up to this many dp. */
-const FULL_ROWS_BONUS = 20;
+const FULL_ROWS_BONUS = 10;
 
 export function createMemoryGrid(
   cards: readonly Item[],

@@ -1,8 +1,14 @@
+import {isCalculation} from '../../components/figures/textMetrics';
 import type {Illustration} from '../../domain/content/exercise';
 import {EDGE_DEPTH, OUTLINE_WIDTH} from '../../theme/layout';
 import {clampValue, type LayoutBox, type Size} from './geometry';
-import {getAspectRatio} from './itemLayout';
-import {fitFontSize, measureTextHeight} from './textMetrics';
+import {getAspectRatio} from './itemMetrics';
+import {
+  fitFontSize,
+  getSingleLineFontSize,
+  LESSON_FONT_SIZE,
+  measureTextHeight,
+} from './textMetrics';
 
 /** The card above the options: an illustration, a text or both. */
 export interface QuestionCardLayout {
@@ -40,10 +46,16 @@ export function createQuestionCardLayout(
   const width = box.width - HORIZONTAL_INSET;
   const innerHeight = availableHeight - VERTICAL_INSET - extraTextHeight;
   const isIllustrated = illustration !== undefined;
+  const singleLineSize = getSingleLineFontSize([text], width);
+  const isKeptOnOneLine =
+    isCalculation(text) && singleLineSize >= LESSON_FONT_SIZE;
   const fontSize = fitFontSize(
     [text],
     {width, height: innerHeight * (isIllustrated ? CAPTION_SHARE : TEXT_SHARE)},
-    isIllustrated ? CAPTION_FONT_SIZE : MAXIMUM_FONT_SIZE,
+    Math.min(
+      isIllustrated ? CAPTION_FONT_SIZE : MAXIMUM_FONT_SIZE,
+      isKeptOnOneLine ? singleLineSize : Infinity,
+    ),
     box.fontScale,
   );
   const textHeight =

@@ -1,13 +1,10 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IllustrationView} from '../../components/IllustrationView';
 import {LessonText} from '../../components/LessonText';
 import type {Item} from '../../domain/content/exercise';
-import {
-  hasIllustration,
-  ILLUSTRATION_GAP,
-  type ItemLayout,
-} from '../layout/itemLayout';
+import {ILLUSTRATION_GAP, type ItemLayout} from '../layout/itemLayout';
+import {getSharedScaleSize, hasIllustration} from '../layout/itemMetrics';
 
 interface ItemContentProps {
   item: Item;
@@ -35,14 +32,20 @@ export function ItemContent({
 }: ItemContentProps): ReactElement {
   const isIllustrated = hasIllustration(item);
   const isRow = layout.direction === 'row' && isIllustrated && !isLabelHidden;
+  const illustrationSize = useMemo(
+    () => getSharedScaleSize(item, layout.items, layout.illustrationSize),
+    [item, layout],
+  );
   return (
     <View aria-hidden style={isRow ? styles.row : styles.column}>
       {isIllustrated && (
-        <IllustrationView
-          illustration={item}
-          {...layout.illustrationSize}
-          isDecorative
-        />
+        <View style={[styles.illustration, layout.illustrationSize]}>
+          <IllustrationView
+            illustration={item}
+            {...illustrationSize}
+            isDecorative
+          />
+        </View>
       )}
       {item.label !== undefined && !isLabelHidden && (
         <View style={isRow ? styles.rowLabel : styles.columnLabel}>
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   column: {alignItems: 'center', pointerEvents: 'none'},
+  illustration: {alignItems: 'center', justifyContent: 'center'},
   rowLabel: {flex: 1},
   columnLabel: {alignSelf: 'stretch'},
 });

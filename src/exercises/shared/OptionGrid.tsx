@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {colors} from '../../theme/colors';
-import {spacing} from '../../theme/layout';
+import {OUTLINE_WIDTH, radii, spacing} from '../../theme/layout';
 import {createGridRects, getRectStyle} from '../layout/geometry';
-import {hasIllustration} from '../layout/itemLayout';
+import {hasIllustration} from '../layout/itemMetrics';
 import type {TileGrid} from '../layout/tileGrid';
 import type {ExerciseProps} from '../types';
 import {createTap, GestureHand} from './GestureHand';
@@ -12,7 +12,7 @@ import {getItemName, isItemSpoken, ItemContent} from './ItemContent';
 import {Tile} from './Tile';
 import type {OptionSelection} from './useOptionSelection';
 
-/** A smaller tile has no free corner for the speaker icon. */
+/** A smaller tile has no free corner, so its speaker icon sits on the outline. */
 const MINIMUM_SIZE_FOR_SPEAKER = 120;
 
 interface OptionGridProps extends ExerciseProps<'choice' | 'fillBlank'> {
@@ -41,11 +41,11 @@ export function OptionGrid({
       {displayOrder.map((optionIndex, position) => {
         const item = exercise.payload.options[optionIndex];
         const state = selection.getOptionState(optionIndex);
+        const isSoundOnly = areLabelsHidden && !hasIllustration(item);
         const hasSpeaker =
-          hasSpeakerRoom &&
           state.status === 'plain' &&
-          hasIllustration(item) &&
-          item.audioId !== undefined;
+          item.audioId !== undefined &&
+          !isSoundOnly;
         return (
           <Tile
             key={optionIndex}
@@ -58,7 +58,7 @@ export function OptionGrid({
               onInteraction({type: 'itemPressed', item});
             }}
             style={getRectStyle(rects[position])}>
-            {areLabelsHidden && !hasIllustration(item) ? (
+            {isSoundOnly ? (
               <View style={styles.soundOnly}>
                 <Icon
                   name="volume-high"
@@ -74,10 +74,12 @@ export function OptionGrid({
               />
             )}
             {hasSpeaker && (
-              <View style={styles.speaker}>
+              <View
+                testID="speaker-icon"
+                style={hasSpeakerRoom ? styles.speaker : styles.speakerBadge}>
                 <Icon
                   name="volume-medium"
-                  size={20}
+                  size={hasSpeakerRoom ? 20 : 16}
                   color={colors.secondaryText}
                 />
               </View>
@@ -93,4 +95,14 @@ export function OptionGrid({
 const styles = StyleSheet.create({
   soundOnly: {alignItems: 'center'},
   speaker: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+  speakerBadge: {
+    position: 'absolute',
+    top: -7,
+    right: -6,
+    padding: 1,
+    borderRadius: radii.pill,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

@@ -1,10 +1,12 @@
 import romania from '@svg-maps/romania';
 import {CAPITAL_NAME, COUNTY_NAMES} from '../../../domain/content/counties';
 import {createSectorPath} from '../geometry';
+import {groupDigits} from '../textMetrics';
 import {getHandAngles} from './clock';
 import {getStaffLine} from './music';
 import {drawGroup, drawPosition} from './pictures';
 import {SHAPE_OUTLINES} from './shapeOutlines';
+import {drawText} from './writing';
 
 describe('clock', () => {
   test('the hour hand is halfway between two numerals at half past', () => {
@@ -61,7 +63,39 @@ test('the county names are those of the map, with the capital in Romanian', () =
   expect([...COUNTY_NAMES].sort()).toEqual(mapNames.sort());
 });
 
+test.each([
+  [999, '999'],
+  [2997, '2 997'],
+  [1000000, '1 000 000'],
+  ['2400 m', '2 400 m'],
+])('%s is labelled %s', (value, expectedText) => {
+  expect(groupDigits(value)).toBe(expectedText);
+});
+
+describe('text', () => {
+  const getHeight = (text: string) => drawText({kind: 'text', text}).height;
+
+  test('a long calculation stays on one line', () => {
+    expect(getHeight('60 : [2 + 2 × (9 - 5)]')).toBe(getHeight('60'));
+  });
+
+  test('a fraction is stacked', () => {
+    expect(getHeight('1/3 > 1/6')).toBeGreaterThan(getHeight('3 < 6'));
+  });
+});
+
 describe('pictures', () => {
+  test('an object below a table is within the outline of the table', () => {
+    const {pictures: [table, cat] = []} = drawPosition({
+      kind: 'position',
+      image: 'cat',
+      relation: 'below',
+      reference: 'table',
+    });
+
+    expect(cat.y + cat.size).toBeLessThanOrEqual(table.y + table.size);
+  });
+
   test('a group of seven has a first row of five', () => {
     const {pictures = []} = drawGroup({image: 'cat', count: 7}, 1);
 

@@ -62,7 +62,10 @@ function drawWhole(fraction: Fraction, coloredCount: number): Drawing {
   );
 }
 
-function drawFractionLabel({numerator, denominator}: Fraction): Drawing {
+export function drawFractionLabel({
+  numerator,
+  denominator,
+}: Pick<Fraction, 'numerator' | 'denominator'>): Drawing {
   const width =
     estimateMaxTextWidth([numerator, denominator].map(String), LABEL_SIZE) + 16;
   return drawCentered(

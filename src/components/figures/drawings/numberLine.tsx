@@ -7,7 +7,7 @@ import type {Drawing} from '../drawing';
 import {Label} from '../Label';
 import {INK, OUTLINE} from '../palette';
 import {Arrowhead, QuestionTile} from '../symbols';
-import {estimateTextWidth} from '../textMetrics';
+import {estimateTextWidth, groupDigits} from '../textMetrics';
 
 const AXIS_LENGTH = 270;
 const MAX_LABEL_SIZE = 17;
@@ -74,7 +74,10 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
     index => from + index * step,
   );
   const tickSpacing = getX(from + step);
-  const {interval, rowCount, size} = selectLabelLayout(tickSpacing, String(to));
+  const {interval, rowCount, size} = selectLabelLayout(
+    tickSpacing,
+    groupDigits(to),
+  );
   const getLabelIndex = (value: number): number =>
     (value - from) / step / interval;
   const hasLabel = (value: number): boolean =>
@@ -87,7 +90,7 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
     value => hasLabel(value) && !hidden.includes(value),
   );
   const annotatedValues = [...labeledValues, ...hidden];
-  const margin = Math.max(20, estimateTextWidth(String(to), size) / 2);
+  const margin = Math.max(20, estimateTextWidth(groupDigits(to), size) / 2);
   const axisY = jump ? JUMP_HEIGHT + 14 : 12;
   const tickPath = ticks
     .map(value => `M${getX(value)} ${hasLabel(value) ? '-7 v14' : '-4 v8'}`)
@@ -115,7 +118,7 @@ export function drawNumberLine(figure: FigureOf<'numberLine'>): Drawing {
         {labeledValues.map(value => (
           <Label
             key={value}
-            text={value}
+            text={groupDigits(value)}
             x={getX(value)}
             y={getLabelY(value)}
             size={size}

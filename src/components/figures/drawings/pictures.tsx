@@ -19,7 +19,7 @@ const MAX_COMPACT_COUNT = 6;
 const MAX_COMPACT_ASPECT_RATIO = 1.8;
 const FRAME_PADDING = 7;
 const ROW_PICTURE_SIZE = 64;
-const SCALED_SIZES = {small: 36, medium: 64, large: 100};
+const SCALED_SIZES = {small: 46, medium: 71, large: 100};
 
 function drawPictureGrid(
   {image, count, crossedOut = 0}: Group,
@@ -123,19 +123,25 @@ export function drawRow({images, operator}: FigureOf<'row'>): Drawing {
   );
 }
 
-export function drawScaled({image, size}: FigureOf<'scaled'>): Drawing {
-  return centerOnBackground(drawPicture(image, SCALED_SIZES[size]), {
+/** All sizes stand on one baseline, so that neighbours can be compared by height. */
+export function drawScaled(figure: FigureOf<'scaled'>): Drawing {
+  const size = SCALED_SIZES[figure.size];
+  const margin = SCALED_SIZES.large - size;
+  return {
     width: SCALED_SIZES.large,
     height: SCALED_SIZES.large,
-  });
+    pictures: [{imageId: figure.image, x: margin / 2, y: margin, size}],
+  };
 }
 
-const POSITION_LAYOUTS: Record<
+type PositionLayouts = Record<
   FigureOf<'position'>['relation'],
   {image: Bounds; references: Bounds[]}
-> = {
+>;
+
+const POSITION_LAYOUTS: PositionLayouts = {
   above: {image: [11, 0, 46], references: [[0, 64, 68]]},
-  on: {image: [12, 0, 52], references: [[0, 39, 76]]},
+  on: {image: [12, 0, 52], references: [[0, 33, 76]]},
   below: {image: [12, 74, 50], references: [[0, 0, 74]]},
   left: {image: [0, 16, 56], references: [[64, 0, 72]]},
   right: {image: [80, 16, 56], references: [[0, 0, 72]]},
@@ -151,6 +157,23 @@ const POSITION_LAYOUTS: Record<
     ],
   },
 };
+/** Objects stand on the top or seat of these pictures, and between their legs. */
+const FURNITURE_LAYOUTS: Partial<Record<string, Partial<PositionLayouts>>> = {
+  table: {
+    on: {image: [33, 0, 62], references: [[0, 29, 128]]},
+    below: {image: [33, 60, 62], references: [[0, 0, 128]]},
+  },
+  chair: {
+    on: {image: [36, 6, 56], references: [[0, 0, 128]]},
+    below: {image: [38, 74, 52], references: [[0, 0, 128]]},
+    left: {image: [0, 74, 52], references: [[32, 0, 128]]},
+    right: {image: [108, 74, 52], references: [[0, 0, 128]]},
+  },
+  school_desk: {
+    on: {image: [22, 2, 54], references: [[0, 0, 128]]},
+    below: {image: [25, 76, 48], references: [[0, 0, 128]]},
+  },
+};
 const ENCLOSURE_RADIUS = 60;
 
 export function drawPosition({
@@ -158,7 +181,8 @@ export function drawPosition({
   relation,
   reference,
 }: FigureOf<'position'>): Drawing {
-  const layout = POSITION_LAYOUTS[relation];
+  const layout =
+    FURNITURE_LAYOUTS[reference]?.[relation] ?? POSITION_LAYOUTS[relation];
   const placePicture = (
     imageId: string,
     [x, y, size]: Bounds,

@@ -6,7 +6,11 @@ import type {Drawing} from '../drawing';
 import {sumValues} from '../geometry';
 import {Label} from '../Label';
 import {OUTLINE} from '../palette';
-import {estimateMaxTextWidth, estimateTextWidth} from '../textMetrics';
+import {
+  estimateMaxTextWidth,
+  estimateTextWidth,
+  groupDigits,
+} from '../textMetrics';
 
 const MAX_ROW_LENGTH = 190;
 const ROW_HEIGHT = 42;
@@ -86,7 +90,9 @@ export function drawSegments({rows, total}: FigureOf<'segments'>): Drawing {
   const height = rows.length * ROW_HEIGHT;
   const baseLength = rows[0].parts[0];
   return {
-    width: right + (total ? estimateTextWidth(total, LABEL_SIZE) + 19 : 0),
+    width:
+      right +
+      (total ? estimateTextWidth(groupDigits(total), LABEL_SIZE) + 19 : 0),
     height,
     content: (
       <>
@@ -114,7 +120,9 @@ export function drawSegments({rows, total}: FigureOf<'segments'>): Drawing {
             ))}
           </G>
         ))}
-        {total ? <Total text={total} x={right} bottom={height} /> : null}
+        {total ? (
+          <Total text={groupDigits(total)} x={right} bottom={height} />
+        ) : null}
       </>
     ),
   };

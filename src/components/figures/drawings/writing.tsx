@@ -10,17 +10,20 @@ import {drawQuestionTile} from '../symbols';
 import {
   estimateMaxTextWidth,
   estimateTextWidth,
+  isCalculation,
   wrapText,
 } from '../textMetrics';
+import {drawFractionLabel} from './fraction';
 
 const TEXT_SIZE = 40;
 const LINE_HEIGHT = 52;
 const MAX_LINE_LENGTH = 18;
+const WORD_GAP = 6;
+const FRACTION_PATTERN = /(\d+)\/(\d+)/;
 /** Keeps a line that is wider than its estimate from being clipped. */
 const TEXT_WIDTH_TOLERANCE = 1.05;
 
-export function drawText({text}: FigureOf<'text'>): Drawing {
-  const lines = wrapText(text, MAX_LINE_LENGTH);
+function drawTextLines(lines: string[]): Drawing {
   return drawCentered(
     Math.max(
       LINE_HEIGHT,
@@ -38,6 +41,25 @@ export function drawText({text}: FigureOf<'text'>): Drawing {
       />
     )),
   );
+}
+
+/** A calculation stays on one line, and its fractions are stacked. */
+export function drawText({text}: FigureOf<'text'>): Drawing {
+  if (!FRACTION_PATTERN.test(text)) {
+    return drawTextLines(
+      isCalculation(text) ? [text] : wrapText(text, MAX_LINE_LENGTH),
+    );
+  }
+  const words = text.split(' ').map(word => {
+    const match = FRACTION_PATTERN.exec(word);
+    return match?.[0] === word
+      ? drawFractionLabel({
+          numerator: Number(match[1]),
+          denominator: Number(match[2]),
+        })
+      : drawTextLines([word]);
+  });
+  return arrangeInRow(words, WORD_GAP);
 }
 
 const TILE_SIZE = 54;
@@ -87,7 +109,7 @@ export function drawTiles({tiles, marked}: FigureOf<'tiles'>): Drawing {
 }
 
 const CANVAS_SIZE = 140;
-const GLYPH_MARGIN = 6;
+const GLYPH_MARGIN = 10;
 
 export function drawGlyph({
   strokePaths,

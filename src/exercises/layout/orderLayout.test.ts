@@ -1,5 +1,5 @@
 import {createOrder} from '../../../test/support/exerciseBuilders';
-import {createOrderLayout} from './boardLayout';
+import {createOrderLayout} from './orderLayout';
 
 const {items} = createOrder([
   'ianuarie',
@@ -36,4 +36,32 @@ test('a font scale of 2 doubles the text and lets the rows exceed the box', () =
   });
   expect(slots.itemLayout.fontSize).toBe(38);
   expect(height).toBeGreaterThan(200);
+});
+
+function getSlotTops(labels) {
+  return createOrderLayout(
+    createOrder(labels).payload.items,
+    SHORT_BOX,
+  ).slots.rects.map(rect => rect.y);
+}
+
+test('syllables get one line of slots', () => {
+  expect(getSlotTops(['lo', 'co', 'mo', 'ti', 'vă'])).toEqual([0, 0, 0, 0, 0]);
+});
+
+test('a sentence that exceeds one line continues on a second', () => {
+  const [first, second, third, fourth] = getSlotTops([
+    'Frunzele',
+    'nucului',
+    'au',
+    'căzut.',
+  ]);
+  expect([second, fourth]).toEqual([first, third]);
+  expect(third).toBeGreaterThan(first);
+});
+
+test('long words that form no sentence get a list', () => {
+  expect(
+    new Set(getSlotTops(['străbunica', 'bunica', 'mama', 'fiica'])).size,
+  ).toBe(4);
 });
