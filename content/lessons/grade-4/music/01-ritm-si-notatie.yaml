@@ -26,7 +26,7 @@ lessons:
         answer: true
         hint: Cât fac două jumătăți de timp?
       - type: countTap
-        prompt: Bate câte o tobă pentru fiecare timp dintr-o notă întreagă și o doime.
+        prompt: Atinge atâtea tobe câți timpi au împreună nota întreagă și doimea.
         hint: Adună duratele celor două note.
         image: drum
         count: 6
@@ -118,7 +118,7 @@ lessons:
         pairs: [[două pătrimi, de doi timpi], [o doime și o pătrime, de trei timpi], [două doimi, de patru timpi]]
       - type: countTap
         prompt: Atinge câte o tobă pentru fiecare timp din trei măsuri de trei timpi.
-        hint: Numără ca la vals, măsură cu măsură.
+        hint: Numără până la trei pentru fiecare măsură.
         image: drum
         count: 9
         shown: 12
@@ -132,7 +132,7 @@ lessons:
     title: Nuanțe și semne de repetiție
     image: speaker_high_volume
     intro:
-      - text: Nuanțele arată cât de tare cânți și au nume italienești. Piano înseamnă încet, <say:mezzoforte|medzoforte> înseamnă potrivit de tare, iar forte, tare.
+      - text: Nuanțele arată cât de tare cânți și au nume italienești. Piano înseamnă încet, <say:mezzoforte|medzoforte> înseamnă potrivit de tare, iar forte, tare. Pe partitură se scriu prescurtat.
         image: {kind: tiles, tiles: [p, mf, f]}
       - text: <say:Crescendo|Creșendo> înseamnă din ce în ce mai tare, iar <say:decrescendo|decreșendo>, din ce în ce mai încet. Bara dublă cu două puncte îți cere să mai cânți o dată fragmentul.
         image: {kind: rhythm, symbols: [quarter, quarter, barLine, half, repeat]}
