@@ -5,6 +5,7 @@ import {parseArgs} from 'node:util';
 import {compileContent} from '../content/compileContent';
 import {contentPaths} from '../content/contentPaths';
 import {createPack} from '../content/createPack';
+import {assertNoProblems, type Problem} from '../content/problem';
 import {runCommand} from '../content/runCommand';
 import {listUnitPaths, readUnit} from '../content/source/readUnit';
 import {writePack} from '../content/writePack';
@@ -18,13 +19,17 @@ function selectUnitPaths(
   if (unitIdPrefixes.length === 0) {
     return unitPaths;
   }
-  const unitIds = unitPaths.map(unitPath => readUnit(unitPath, [])?.id ?? '');
+  const problems: Problem[] = [];
+  const unitIds = unitPaths.map(
+    unitPath => readUnit(unitPath, problems)?.id ?? '',
+  );
+  assertNoProblems(problems);
   const unmatchedPrefix = unitIdPrefixes.find(
     prefix => !unitIds.some(id => id.startsWith(prefix)),
   );
   if (unmatchedPrefix !== undefined) {
     throw new Error(
-      `No valid unit has an id that starts with "${unmatchedPrefix}". An id is g<grade>-<subjectId>-<slug>.`,
+      `No unit has an id that starts with "${unmatchedPrefix}". An id is g<grade>-<subjectId>-<slug>.`,
     );
   }
   return unitPaths.filter((_, index) =>
