@@ -90,7 +90,7 @@ lessons:
     image: candle
     intro:
       - text: În icoane și pe pereții bisericii sunt pictați Iisus, Maica Domnului și sfinții. În jurul capului au un cerc de lumină, numit aureolă.
-        image: painted_monastery
+        image: orthodox_icon
       - text: Pentru creștini, crucea este semnul iubirii lui Iisus, iar lumânarea amintește de lumina Lui. Aprindem lumânări doar cu un adult.
         image: {kind: row, images: [latin_cross, candle]}
     exercises:

@@ -105,7 +105,7 @@ lessons:
         answer: {image: {kind: colors, colors: [red, blue]}, text: roșu și albastru}
         distractors: [{image: {kind: colors, colors: [red, yellow]}, text: roșu și galben}, {image: {kind: colors, colors: [yellow, blue]}, text: galben și albastru}]
       - type: order
-        prompt: Așază nuanțele de la cea mai deschisă la cea mai închisă.
+        prompt: Așază petele de la cea mai deschisă la cea mai închisă.
         hint: Începe cu pata în care s-a pus alb.
         items: [{image: {kind: colors, colors: [lightGreen]}}, {image: {kind: colors, colors: [green]}}, {image: {kind: colors, colors: [darkGreen]}}]
       - type: dragMatch

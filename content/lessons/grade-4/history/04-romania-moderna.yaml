@@ -166,7 +166,7 @@ lessons:
     title: Din 1989 până în Uniunea Europeană
     image: flag_european_union
     intro:
-      - text: În comunism, țara era condusă de un singur partid. Oamenii nu puteau vorbi sau călători liber. În decembrie 1989, Revoluția pornită la Timișoara l-a înlăturat pe dictatorul Ceaușescu.
+      - text: În comunism, țara era condusă de un singur partid. Oamenii nu puteau vorbi sau <say:călători|călătorí> liber. În decembrie 1989, Revoluția pornită la Timișoara l-a înlăturat pe dictatorul Ceaușescu.
         image: candle
       - text: România a devenit o democrație, în care cetățenii își aleg conducătorii. A urmat o nouă Constituție, legea cea mai importantă. Apoi țara a intrat în alianța NATO și în Uniunea Europeană.
         image: {kind: timeline, events: [{time: 1989, label: Revoluția}, {time: 1991, label: Constituția}, {time: 2004, label: NATO}, {time: 2007, label: Uniunea Europeană}]}
