@@ -29,7 +29,7 @@ function selectUnitPaths(
   );
   if (unmatchedPrefix !== undefined) {
     throw new Error(
-      `No unit has an id that starts with "${unmatchedPrefix}". An id is g<grade>-<subjectId>-<slug>.`,
+      `No valid unit has an id that starts with "${unmatchedPrefix}". An id is g<grade>-<subjectId>-<slug>.`,
     );
   }
   return unitPaths.filter((_, index) =>
