@@ -120,6 +120,19 @@ describe('Info.plist', () => {
     expect(info.UIAppFonts).toEqual([...fontPaths, 'MaterialDesignIcons.ttf']);
   });
 
+  it('names a scene delegate that exists, which the iOS 27 SDK requires at launch', () => {
+    const [{UISceneDelegateClassName}] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const className = UISceneDelegateClassName.replace(
+      '$(PRODUCT_MODULE_NAME).',
+      '',
+    );
+    expect(readText('ios/Cubulici/AppDelegate.swift')).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+  });
+
   it('asks for no permission', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
