@@ -6,6 +6,14 @@ export const fonts = {
   lesson: 'Andika-Bold',
 } as const;
 
+/** Each font's ascent plus descent, as a multiple of the font size. */
+export const naturalLineHeightRatios: Record<string, number> = {
+  [fonts.title]: 1.6,
+  [fonts.body]: 1.25,
+  [fonts.bodyStrong]: 1.25,
+  [fonts.lesson]: 1.61,
+};
+
 export const textVariants = {
   display: {fontFamily: fonts.title, fontSize: 34, lineHeight: 44},
   title: {fontFamily: fonts.title, fontSize: 28, lineHeight: 36},
