@@ -37,6 +37,8 @@ export function Slot({
       role="button"
       aria-label={formatControlLabel(name, exerciseStrings.empty)}
       aria-hidden={!isEmpty}
+      // On iOS, aria-hidden covers only a view's children.
+      accessible={isEmpty}
       disabled={!isEmpty || !isOffered}
       onPress={onPress}
       style={[styles.slot, isOffered && styles.offered, getRectStyle(rect)]}>

@@ -71,6 +71,8 @@ export function StatusFrame({
 
   return (
     <Animated.View
+      // Without it, Android fades each child alone and the tile's edge shows through its face.
+      needsOffscreenAlphaCompositing={status === 'dimmed'}
       style={[style, status === 'dimmed' && styles.dimmed, motionStyle]}>
       <Animated.View style={[styles.glow, {borderRadius: radius}, glowStyle]} />
       {children}

@@ -43,7 +43,7 @@ export function NumberPad({
   }
 
   return (
-    <View style={isDisabled && styles.disabled}>
+    <View needsOffscreenAlphaCompositing style={isDisabled && styles.disabled}>
       <Grid columnCount={3}>
         {[...'123456789'].map(renderDigitKey)}
         <PressableCard
