@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   body: {flex: 1, gap: spacing.xs},
   texts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  title: {flexGrow: 1, flexShrink: 1},
+  // With flexShrink too, Yoga would give the title a basis of 0 and never wrap the row.
+  title: {flexGrow: 1},
   percentage: {minWidth: 36},
 });
