@@ -1,6 +1,7 @@
 .shell {
   display: flex;
   flex: 1;
+  flex-wrap: wrap;
   align-items: flex-start;
   justify-content: safe center;
   gap: 32px;

@@ -1,6 +1,11 @@
 import {createStorageEntries} from '../../dev/fakes/createStorageEntries';
 import {splitDisplayedWords} from '../../src/domain/content/narration';
-import {COURSE_PACK_DIRECTORY, readPackLesson} from '../support/packFiles';
+import {packPaths} from '../../src/domain/content/pack';
+import {
+  COURSE_PACK_DIRECTORY,
+  readPackFile,
+  readPackLesson,
+} from '../support/packFiles';
 import {
   openLesson,
   playExercise,
@@ -8,7 +13,7 @@ import {
   tapButton,
 } from '../support/playExercise';
 import {openApp, startPreview} from '../support/preview';
-import {createTouchscreen} from '../support/touchscreen';
+import {createTouchscreen, getElementCenter} from '../support/touchscreen';
 
 const LESSON_TIMEOUT_MS = 180000;
 
@@ -51,6 +56,43 @@ test(
     await page.getByText('Bună, Ilinca!').waitFor();
     expect(await page.getByRole('img', {name: '3 stele'}).count()).toBe(1);
     expect(player.problems).toEqual([]);
+  },
+  LESSON_TIMEOUT_MS,
+);
+
+test(
+  'the lesson list scrolls on to the next lesson after one is finished',
+  async () => {
+    const {lessonIds} = readPackFile(
+      COURSE_PACK_DIRECTORY,
+      packPaths.catalog,
+    ).courses.find(course => course.lessonIds.includes(courseLesson.lesson.id));
+    const lastLessonId = lessonIds.at(-1);
+    const results = Object.fromEntries(
+      lessonIds
+        .filter(id => id !== courseLesson.lesson.id && id !== lastLessonId)
+        .map(id => [id, {}]),
+    );
+    const player = await openPlayer({
+      storageEntries: createStorageEntries([
+        {name: 'Ilinca', grade: 0, results},
+      ]),
+    });
+    await openLesson(player, courseLesson);
+    for (const exercise of courseLesson.exercises) {
+      await playExercise(player, exercise, true);
+      await submitAnswer(player, exercise);
+      await tapButton(player, 'Mai departe');
+    }
+
+    await tapButton(player, 'Lecția următoare');
+    await tapButton(player, /^Înapoi$/);
+
+    const {title} = readPackLesson(COURSE_PACK_DIRECTORY, lastLessonId).lesson;
+    const {y} = await getElementCenter(
+      player.page.getByRole('button', {name: `${title}, 0 stele`}),
+    );
+    expect(y).toBeLessThan(player.page.viewportSize().height);
   },
   LESSON_TIMEOUT_MS,
 );

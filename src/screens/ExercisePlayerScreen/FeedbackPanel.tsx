@@ -83,7 +83,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactElement {
   const {hue, icon, buttonLabel, buttonIcon} = PHASE_STYLES[phase];
   const insets = useSafeAreaInsets();
-  const {contentHeight} = useWindowLayout();
+  const {contentHeight, hasLargeText} = useWindowLayout();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
@@ -111,7 +111,7 @@ export function FeedbackPanel({
         <ScrollView contentContainerStyle={styles.texts}>
           <View style={styles.titleRow}>
             <Icon name={icon} size={28} color={hues[hue].dark} />
-            <View style={styles.title}>
+            <View style={[styles.title, hasLargeText && styles.wideTitle]}>
               {title !== null && (
                 <LessonText
                   {...title}
@@ -160,6 +160,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   texts: {gap: spacing.xs, paddingVertical: spacing.md},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   title: {flex: 1},
+  wideTitle: {minWidth: '80%'},
 });

@@ -11,6 +11,9 @@ import {homeStrings} from '../../strings/children';
 import {colors, getDarkSurface, getTintSurface, hues} from '../../theme/colors';
 import {radii} from '../../theme/layout';
 
+/** In a narrower card the picture leaves too little room for a long word. */
+const PICTURE_MINIMUM_WIDTH = 320;
+
 interface ContinueCardProps {
   lesson: LessonSummary;
   subjectTitle: string;
@@ -24,7 +27,7 @@ export function ContinueCard({
   isFirstLesson,
   onPress,
 }: ContinueCardProps): ReactElement {
-  const {hasLargeText} = useWindowLayout();
+  const {contentWidth, fontScale, hasLargeText} = useWindowLayout();
   const action = isFirstLesson ? homeStrings.start : homeStrings.continue;
   return (
     <PressableCard
@@ -32,13 +35,13 @@ export function ContinueCard({
       surface={getDarkSurface('pink')}
       isThrottled
       onPress={onPress}
-      contentStyle={styles.row}>
-      {!hasLargeText && (
+      contentStyle={hasLargeText ? styles.stack : styles.row}>
+      {!hasLargeText && contentWidth >= PICTURE_MINIMUM_WIDTH * fontScale && (
         <View style={styles.pictureBox}>
           <Picture imageId={lesson.imageId} size={48} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={!hasLargeText && styles.texts}>
         <AppText
           variant="captionStrong"
           color={colors.textOnDark}>{`${action} · ${subjectTitle}`}</AppText>
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: 10,
   },
+  stack: {gap: 10, padding: 10},
   pictureBox: {
     padding: 6,
     borderRadius: radii.small,
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   title: {fontSize: 20, lineHeight: 25},
   playCircle: {
+    alignSelf: 'center',
     padding: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.card,

@@ -27,7 +27,7 @@ import {AllCompletedCard, ContinueCard} from './ContinueCard';
 import {HomeHeader} from './HomeHeader';
 import {SubjectTile} from './SubjectTile';
 
-const TILE_MINIMUM_WIDTH = 130;
+const TILE_MINIMUM_WIDTHS = {phone: 130, tablet: 200};
 const MAXIMUM_COLUMN_COUNT = 4;
 
 interface HomeProps {
@@ -75,10 +75,13 @@ function Home({
   const {results} = useActiveProgress();
   const controller = useAssistant(content.assistant);
   const insets = useSafeAreaInsets();
-  const {contentWidth, fontScale} = useWindowLayout();
+  const {contentWidth, fontScale, isTablet} = useWindowLayout();
   const next = findContinueLesson(content.units, results, profile);
   const columnCount = Math.min(
-    getColumnCount(contentWidth, TILE_MINIMUM_WIDTH * fontScale),
+    getColumnCount(
+      contentWidth,
+      TILE_MINIMUM_WIDTHS[isTablet ? 'tablet' : 'phone'] * fontScale,
+    ),
     MAXIMUM_COLUMN_COUNT,
   );
 
@@ -126,6 +129,7 @@ function Home({
                 label={homeStrings.otherGrades}
                 icon="school"
                 onPress={() => navigation.navigate('GradeBrowser')}
+                style={styles.gradesButton}
               />
             )}
           </View>
@@ -174,5 +178,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  // Without it, Yoga grows the button to the height of all wrapped lines.
+  gradesButton: {alignSelf: 'stretch'},
   statusBarGround: {position: 'absolute', top: 0, right: 0, left: 0},
 });

@@ -5,6 +5,7 @@ import {Picture} from '../../components/Picture';
 import {PressableCard} from '../../components/PressableCard';
 import {ProgressBar} from '../../components/ProgressBar';
 import {SpeakerButton} from '../../components/SpeakerButton';
+import {useWindowLayout} from '../../components/useWindowLayout';
 import type {SpokenText} from '../../domain/content/narration';
 import {getTitleLine, type Subject} from '../../domain/content/pack';
 import type {Completion} from '../../domain/course';
@@ -25,6 +26,7 @@ export function SubjectTile({
   onPress,
   onListen,
 }: SubjectTileProps): ReactElement {
+  const {isTablet} = useWindowLayout();
   const progressText = childStrings.formatLessonProgress(
     completion.completedCount,
     completion.lessonCount,
@@ -38,8 +40,8 @@ export function SubjectTile({
         onPress={onPress}
         style={styles.card}
         contentStyle={styles.content}>
-        <Picture imageId={subject.icon} size={60} />
-        <AppText variant="label" style={styles.title}>
+        <Picture imageId={subject.icon} size={isTablet ? 88 : 60} />
+        <AppText variant={isTablet ? 'heading' : 'label'} style={styles.title}>
           {subject.title}
         </AppText>
         <ProgressBar

@@ -20,6 +20,8 @@ import {
 import {MINIMUM_TOUCH_SIZE, radii, spacing} from '../../theme/layout';
 
 const STAR_NUMBERS = [1, 2, 3];
+/** In a narrower row the play icon replaces the picture, to leave room for a long word. */
+const TWO_ICON_MINIMUM_WIDTH = 345;
 
 interface LessonRowProps {
   lesson: LessonSummary;
@@ -45,8 +47,22 @@ function LessonRowView({
   onListen,
   onNextRowLayout,
 }: LessonRowProps): ReactElement {
-  const {hasLargeText} = useWindowLayout();
+  const {fontScale, hasLargeText} = useWindowLayout();
   const openSurface = isNext ? getTintSurface(hue) : PLAIN_SURFACE;
+  const isPlayIconFirst =
+    isNext && (hasLargeText || width < TWO_ICON_MINIMUM_WIDTH * fontScale);
+  const playIcon = (
+    <View style={[styles.circle, {backgroundColor: hues[hue].dark}]}>
+      <Icon name="play" size={32} color={colors.textOnDark} />
+    </View>
+  );
+  const lessonIcon = isOpen ? (
+    <Picture imageId={lesson.imageId} size={MINIMUM_TOUCH_SIZE} />
+  ) : (
+    <View style={[styles.circle, styles.lockCircle]}>
+      <Icon name="lock" color={colors.secondaryText} />
+    </View>
+  );
   return (
     <View
       onLayout={
@@ -66,13 +82,7 @@ function LessonRowView({
         onPress={() => onPress(lesson.id, isOpen)}
         style={styles.card}
         contentStyle={[styles.content, hasLargeText && styles.stackedContent]}>
-        {isOpen ? (
-          <Picture imageId={lesson.imageId} size={MINIMUM_TOUCH_SIZE} />
-        ) : (
-          <View style={[styles.circle, styles.lockCircle]}>
-            <Icon name="lock" color={colors.secondaryText} />
-          </View>
-        )}
+        {isPlayIconFirst ? playIcon : lessonIcon}
         <View style={hasLargeText ? undefined : styles.texts}>
           <AppText
             variant="label"
@@ -91,11 +101,7 @@ function LessonRowView({
             </View>
           )}
         </View>
-        {isNext && (
-          <View style={[styles.circle, {backgroundColor: hues[hue].dark}]}>
-            <Icon name="play" size={32} color={colors.textOnDark} />
-          </View>
-        )}
+        {isNext && !isPlayIconFirst && playIcon}
       </PressableCard>
       <SpeakerButton
         line={getTitleLine(lesson)}
@@ -121,7 +127,7 @@ const styles = StyleSheet.create({
   },
   stackedContent: {
     flexDirection: 'column',
-    alignItems: 'flex-start',
+    alignItems: 'stretch',
     paddingRight: 10,
   },
   texts: {flex: 1},

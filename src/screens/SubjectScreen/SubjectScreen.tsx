@@ -40,6 +40,7 @@ import {LessonRow} from './LessonRow';
 const TWO_COLUMN_MINIMUM_WIDTH = 680;
 /** Keeps the row or heading above the next lesson in view. */
 const SCROLL_MARGIN = 150;
+const NO_BREAK_SPACE = '\u00a0';
 
 type Props = ScreenProps<'Subject'>;
 
@@ -63,7 +64,7 @@ function LessonList({
   const profile = useActiveProfile();
   const {results} = useActiveProgress();
   const controller = useAssistant(content.assistant);
-  const {contentWidth} = useWindowLayout();
+  const {contentWidth, hasLargeText} = useWindowLayout();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isLockedDialogOpen, setIsLockedDialogOpen] = useState(false);
 
@@ -124,13 +125,12 @@ function LessonList({
   const header = (
     <Header
       title={subject.title}
-      subtitle={`${gradeNames[grade]} · ${childStrings.formatLessonProgress(
-        completedCount,
-        lessonCount,
-      )}`}
+      subtitle={`${gradeNames[grade]} · ${childStrings
+        .formatLessonProgress(completedCount, lessonCount)
+        .replaceAll(' ', NO_BREAK_SPACE)}`}
       hue={subject.hue}
       onBack={navigation.goBack}
-      accessory={<Picture imageId={subject.icon} size={56} />}
+      accessory={!hasLargeText && <Picture imageId={subject.icon} size={56} />}
     />
   );
 
@@ -155,7 +155,10 @@ function LessonList({
             </View>,
             ...unit.lessons.map(lesson => (
               <LessonRow
-                key={lesson.id}
+                // A row reports its layout on mount, so becoming the next lesson remounts it.
+                key={
+                  lesson.id === nextLessonId ? `next-${lesson.id}` : lesson.id
+                }
                 lesson={lesson}
                 hue={subject.hue}
                 starCount={getBestStars(results, lesson.id)}
