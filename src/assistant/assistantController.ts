@@ -9,6 +9,7 @@ import type {AppStore} from '../store/appState';
 import {getActiveProfile} from '../store/selectors';
 import type {AssistantEvent} from './events';
 import {planSpeech, type SpeechPlan, type SpeechStep} from './planSpeech';
+import type {LineDisplay} from './script';
 import type {Pose} from './spritePaths';
 
 const DEMONSTRATION_DURATION_MS = 7000;
@@ -35,6 +36,13 @@ interface Dependencies {
   speechQueue: SpeechQueue;
   services: Pick<Services, 'clock' | 'randomSource'>;
   isScreenReaderEnabled: () => boolean;
+}
+
+function findDisplayedLine(
+  {steps}: SpeechPlan,
+  display: LineDisplay,
+): SpokenText | undefined {
+  return steps.find(step => step.display === display)?.line;
 }
 
 /** Carries out the plans of one screen's assistant: speech, poses, captions and the history. */
@@ -86,7 +94,10 @@ export function createAssistantController({
 
   function setDemonstrating(isDemonstrating: boolean): void {
     clearTimeout(demonstrationTimer);
-    store.setState({isDemonstrating});
+    store.setState(({aside, isSpeaking}) => ({
+      isDemonstrating,
+      aside: isSpeaking ? aside : null,
+    }));
     if (isDemonstrating) {
       demonstrationTimer = setTimeout(
         () => setDemonstrating(false),
@@ -121,9 +132,8 @@ export function createAssistantController({
       cancelSpeech?.();
     }
     store.setState(({caption, isSpeaking, pose}) => ({
-      caption:
-        plan.steps.find(step => step.display === 'caption')?.line ?? caption,
-      aside: null,
+      caption: findDisplayedLine(plan, 'caption') ?? caption,
+      aside: findDisplayedLine(plan, 'aside') ?? null,
       pose: isSpeaking ? pose : plan.restingPose,
     }));
     if (plan.steps.length === 0) {

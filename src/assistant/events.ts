@@ -8,6 +8,13 @@ export interface PresentedExercise {
   displayOrder: readonly number[];
 }
 
+/** What the child has to do next: work on the exercise, or press the main button. */
+export type AwaitedInput =
+  | 'answer'
+  | 'checkButton'
+  | 'retryButton'
+  | 'continueButton';
+
 export interface ResultSummary {
   outcome: LessonOutcome;
   isUnitFinished: boolean;
@@ -34,15 +41,14 @@ export type AssistantEvent =
       card: SpokenText;
       isLastCard: boolean;
     }
-  | ({
-      type: 'exerciseShown' | 'exerciseResumed' | 'promptRequested';
-    } & PresentedExercise)
+  | ({type: 'exerciseShown' | 'promptRequested'} & PresentedExercise)
+  | ({type: 'exerciseResumed'; phase: ExercisePhase} & PresentedExercise)
   | {type: 'itemPressed'; item: Item}
   | {type: 'truthValuePressed'; value: boolean}
   | {type: 'objectCounted'; count: number}
   | {type: 'exerciseTouched'}
-  /** `timeoutCount` counts the idle timeouts of this exercise, this one included. */
-  | {type: 'idleTimedOut'; phase: ExercisePhase; timeoutCount: number}
+  /** `timeoutCount` counts the idle timeouts while `awaitedInput` is due, this one included. */
+  | {type: 'idleTimedOut'; awaitedInput: AwaitedInput; timeoutCount: number}
   | {
       type: 'answerCorrect';
       attemptCount: number;

@@ -3,7 +3,7 @@ import type {Exercise, ExerciseType, Item} from '../domain/content/exercise';
 import type {SpokenText} from '../domain/content/narration';
 import {getDisplayedItems} from '../domain/exercises/displayOrder';
 import type {ExercisePhase} from '../domain/lessonSession';
-import type {PresentedExercise} from './events';
+import type {AwaitedInput, PresentedExercise} from './events';
 import {
   createCues,
   createInstructionCues,
@@ -94,15 +94,44 @@ export function createExerciseScript(
   };
 }
 
-export function createIdleScript(
+/** Reads the prompt again, then the hint or the answer that is on screen. */
+export function createResumeScript(
+  presented: PresentedExercise,
   phase: ExercisePhase,
+  context: SpeechContext,
+): Script {
+  const {exercise} = presented;
+  const promptLines = getPromptLines(presented, context);
+  if (phase === 'answering') {
+    return {cues: createCues(promptLines)};
+  }
+  const {retryInstruction, continueInstruction} =
+    context.commonLines.namedLines;
+  const feedbackLines = {
+    correct: [],
+    hint: getHintLines(exercise),
+    answerShown: getAnswerLines(exercise),
+  }[phase];
+  return {
+    cues: [
+      ...createCues([promptLines[0], ...feedbackLines]),
+      ...createInstructionCues(
+        phase === 'hint' ? retryInstruction : continueInstruction,
+        context,
+      ),
+    ],
+  };
+}
+
+export function createIdleScript(
+  awaitedInput: AwaitedInput,
   timeoutCount: number,
   {commonLines}: SpeechContext,
 ): Script {
   if (timeoutCount > MAXIMUM_NUDGE_COUNT) {
     return {cues: [], restingPose: 'sleep'};
   }
-  if (phase === 'answering') {
+  if (awaitedInput === 'answer') {
     return {
       cues: [{source: 'idleNudge', pose: 'point', display: 'aside'}],
       showsGesture: true,
@@ -111,7 +140,7 @@ export function createIdleScript(
   const {retryInstruction, continueInstruction} = commonLines.namedLines;
   return {
     cues: createCues(
-      [phase === 'hint' ? retryInstruction : continueInstruction],
+      [awaitedInput === 'retryButton' ? retryInstruction : continueInstruction],
       'point',
     ),
   };

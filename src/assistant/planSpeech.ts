@@ -8,6 +8,7 @@ import {
   createHintScript,
   createIdleScript,
   createPraiseScript,
+  createResumeScript,
   getAnswerLines,
   getHintLines,
   getItemLines,
@@ -92,6 +93,7 @@ function createScript(event: AssistantEvent, context: SpeechContext): Script {
     case 'exerciseShown':
       return createExerciseScript(event, context);
     case 'exerciseResumed':
+      return createResumeScript(event, event.phase, context);
     case 'promptRequested':
       return {cues: createCues(getPromptLines(event, context))};
     case 'itemPressed':
@@ -107,7 +109,7 @@ function createScript(event: AssistantEvent, context: SpeechContext): Script {
     case 'exerciseTouched':
       return {cues: []};
     case 'idleTimedOut':
-      return createIdleScript(event.phase, event.timeoutCount, context);
+      return createIdleScript(event.awaitedInput, event.timeoutCount, context);
     case 'answerCorrect':
       return createPraiseScript(
         event.attemptCount,

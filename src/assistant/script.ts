@@ -20,7 +20,7 @@ export interface SpeechContext {
 
 /**
  * Where a line that is not already on screen appears. A caption stays until the
- * next one; an aside lasts only while it is spoken.
+ * next one; an aside lasts while it is spoken or, unspoken, while its gesture is shown.
  */
 export type LineDisplay = 'caption' | 'aside';
 

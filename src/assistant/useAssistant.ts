@@ -13,7 +13,7 @@ import {
   type AssistantState,
 } from './assistantController';
 
-/** Returns this screen's assistant, which falls silent when the screen loses focus. */
+/** Returns this screen's assistant, which falls silent when the screen loses focus or a screen reader starts. */
 export function useAssistant(assistant: Assistant | null): AssistantController {
   const {commonLines} = useContent();
   const appStore = useAppStoreApi();
@@ -21,10 +21,6 @@ export function useAssistant(assistant: Assistant | null): AssistantController {
   const services = useServices();
   const isScreenReaderEnabled = useScreenReaderEnabled();
   const screenReaderRef = useRef(isScreenReaderEnabled);
-
-  useLayoutEffect(() => {
-    screenReaderRef.current = isScreenReaderEnabled;
-  }, [isScreenReaderEnabled]);
 
   const controller = useMemo(
     () =>
@@ -38,6 +34,12 @@ export function useAssistant(assistant: Assistant | null): AssistantController {
       }),
     [appStore, assistant, commonLines, services, speechQueue],
   );
+  useLayoutEffect(() => {
+    screenReaderRef.current = isScreenReaderEnabled;
+    if (isScreenReaderEnabled) {
+      controller.stop();
+    }
+  }, [controller, isScreenReaderEnabled]);
   useFocusEffect(useCallback(() => controller.stop, [controller]));
   return controller;
 }

@@ -5,6 +5,7 @@ import {colors} from '../theme/colors';
 import {COLUMN_MAXIMUM_WIDTH, radii, spacing} from '../theme/layout';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
+import {usePressHandler} from './usePressHandler';
 
 interface DialogProps {
   title: string;
@@ -25,6 +26,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The second tap of a double tap on the opening button lands outside the sheet.
+  const handleOutsidePress = usePressHandler(onDismiss, true);
   return (
     <Modal
       transparent
@@ -35,9 +38,11 @@ export function Dialog({
       onRequestClose={onDismiss}>
       <View style={[styles.scrim, {paddingTop: insets.top}]}>
         <Pressable
+          testID="dialog-outside"
+          accessible={false}
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={handleOutsidePress}
           style={styles.outside}
         />
         <View
@@ -73,6 +78,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  content: {alignItems: 'center', gap: spacing.sm, padding: spacing.screen},
-  buttons: {gap: spacing.md, paddingHorizontal: spacing.screen},
+  content: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.screen,
+    paddingBottom: spacing.md,
+  },
+  buttons: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
 });

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {EXERCISE_TYPES} from '../../src/domain/content/exercise';
+import {joinClitics} from '../../src/strings/common';
 import {colors} from '../../src/theme/colors';
 import {answerExercise, getLabel} from '../support/answerExercise';
 import {
@@ -254,6 +255,29 @@ describe('in a lesson', () => {
     ]);
   });
 
+  test('an idle child who has chosen an option is told to press the button', async () => {
+    const {audio} = await renderReturningChild();
+    await startLesson('g1-ten-exercises');
+    fireEvent.press(screen.getAllByRole('radio')[0]);
+    await finishSpeech(audio);
+
+    expect(await finishSpeech(audio)).toEqual([
+      namedLines.continueInstruction.audioId,
+    ]);
+  });
+
+  test('a child who used up the nudges is still reminded to leave the feedback', async () => {
+    const {audio} = await renderReturningChild();
+    const [exercise] = await startLesson('g1-ten-exercises');
+    await advanceTime(10 * IDLE_TIMEOUT_MS);
+    await answerExercise(exercise, false);
+    await finishSpeech(audio);
+
+    expect(await finishSpeech(audio)).toEqual([
+      namedLines.retryInstruction.audioId,
+    ]);
+  });
+
   test('the exit dialog is read', async () => {
     const {audio} = await renderReturningChild();
     await startLessonAndListen(audio, 'g1-ten-exercises');
@@ -330,6 +354,53 @@ describe('interruptions', () => {
     await setAppState('active');
 
     expect((await finishSpeech(audio))[0]).toBe(exercise.promptAudioId);
+  });
+
+  test('a return to the foreground under a hint reads the prompt and the hint', async () => {
+    const {audio} = await renderReturningChild();
+    const [exercise] = await startLesson('g1-ten-exercises');
+    await answerExercise(exercise, false);
+    await setAppState('background');
+    takePlayedIds(audio);
+
+    await setAppState('active');
+
+    expect(await finishSpeech(audio)).toEqual([
+      exercise.promptAudioId,
+      exercise.hintAudioId,
+      namedLines.retryInstruction.audioId,
+    ]);
+  });
+
+  test('a return to the foreground under the exit dialog reads the dialog', async () => {
+    const {audio} = await renderReturningChild();
+    await startLesson('g1-ten-exercises');
+    await pressButton('Ieși din lecție');
+    await setAppState('background');
+    takePlayedIds(audio);
+
+    await setAppState('active');
+
+    expect(takePlayedIds(audio)).toEqual([namedLines.exitQuestion.audioId]);
+  });
+
+  test('a return to Home on the next day greets again', async () => {
+    const {audio} = await renderReturningChild();
+    await setAppState('background');
+    takePlayedIds(audio);
+    jest.setSystemTime(new Date(2027, 0, 12, 19));
+
+    await setAppState('active');
+
+    expect(takePlayedIds(audio)).toEqual([matchPhrase(1, 'greetingEvening')]);
+  });
+
+  test('a screen reader that starts cuts the speech off', async () => {
+    const {audio, setScreenReaderEnabled} = await renderReturningChild();
+
+    setScreenReaderEnabled(true);
+
+    expect(audio.getActiveVoiceCount()).toBe(0);
   });
 
   test('leaving a lesson stops its speech', async () => {
@@ -427,6 +498,29 @@ describe('settings', () => {
     await pressButton('Ascultă din nou');
 
     expect(takePlayedIds(audio)).toEqual([exercise.promptAudioId]);
+  });
+
+  test('with the narrator off a demonstration is shown as text for a while', async () => {
+    await renderApp({profiles: [{name: 'Ana', narratorOn: false}]});
+    const [{text}] = getFixtureAssistant(1).phrases.demonstrateChoice;
+
+    await startLesson('g1-ten-exercises');
+    expect(screen.getByText(joinClitics(text))).toBeOnTheScreen();
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+    expect(screen.queryByText(joinClitics(text))).toBeNull();
+  });
+
+  test('with a screen reader on a lesson of all eight types is finished without a clip', async () => {
+    const {audio} = await renderReturningChild(
+      {grade: 0},
+      {isScreenReaderEnabled: true},
+    );
+
+    await playLesson('g0-all-types');
+
+    expect(queryStat('3 stele')).toBeOnTheScreen();
+    expect(audio.playedClips).toEqual([]);
   });
 
   test('with a screen reader on, the hint is announced through it and not played', async () => {

@@ -12,6 +12,7 @@ import {
   advanceTime,
   pressButton,
   renderApp,
+  setAppState,
   startLesson,
 } from '../support/renderApp';
 
@@ -91,6 +92,19 @@ describe('repeated taps', () => {
     await pressButton('Înapoi');
 
     expect(screen.getByRole('heading', {name: 'Matematică'})).toBeOnTheScreen();
+  });
+
+  test('a double tap on the exit button leaves its dialog open', async () => {
+    await renderApp({profiles});
+    await startLesson('g1-ten-exercises');
+
+    fireEvent.press(queryButton('Ieși din lecție'));
+    await advanceTime(140);
+    fireEvent.press(
+      screen.getByTestId('dialog-outside', {includeHiddenElements: true}),
+    );
+
+    expect(screen.getByText('Ieși din lecție?')).toBeOnTheScreen();
   });
 });
 
@@ -245,6 +259,30 @@ describe('mistake practice', () => {
     expect(queryButton('Acasă')).toBeOnTheScreen();
   });
 
+  test('is offered again after it is left midway', async () => {
+    await renderApp({profiles});
+    await playLesson('g1-ten-exercises', [0, 0]);
+    await pressButton('Exersează greșelile');
+
+    await pressButton('Ieși din lecție');
+    await pressButton('Ies');
+
+    expect(queryButton('Exersează greșelile')).toBeOnTheScreen();
+  });
+
+  test('is followed by the whole lesson on Repeat', async () => {
+    await renderApp({profiles});
+    const [exercise] = await playLesson('g1-ten-exercises', [0]);
+    await pressButton('Exersează greșelile');
+    await playExercise(exercise);
+
+    await pressButton('Repetă');
+
+    expect(
+      screen.getByRole('progressbar', {name: 'Exercițiul 1 din 10'}),
+    ).toBeOnTheScreen();
+  });
+
   test('changes no score, star or XP', async () => {
     const {storage} = await renderApp({profiles});
     const exercises = await playLesson('g1-ten-exercises', [0, 0]);
@@ -288,6 +326,20 @@ describe('Home', () => {
     });
 
     expect(screen.getByText('Ai toate stelele!')).toBeOnTheScreen();
+  });
+
+  test('drops the streak when it returns to the foreground two days later', async () => {
+    await renderApp({
+      profiles: [
+        {name: 'Ana', stats: {streakCount: 4, lastActiveDate: '2027-01-11'}},
+      ],
+    });
+    await setAppState('background');
+    jest.setSystemTime(new Date(2027, 0, 13, 10));
+
+    await setAppState('active');
+
+    expect(queryStat('0 zile la rând')).toBeOnTheScreen();
   });
 
   test('shows a streak of 0 when the last lesson was before yesterday', async () => {

@@ -33,12 +33,14 @@ export async function renderApp({
   jest.useFakeTimers({now: currentTime});
   jest.mocked(AppState.addEventListener).mockClear();
   const audio = createFakeAudio(audioBehavior);
+  let screenReaderListener;
   const services = {
     ...audio.services,
     storage,
     contentSource: {readPackFile, getImageSource: imageId => ({uri: imageId})},
     screenReaderSource: {
       subscribe(listener) {
+        screenReaderListener = listener;
         listener(isScreenReaderEnabled);
         return () => {};
       },
@@ -49,7 +51,13 @@ export async function renderApp({
   const {unmount} = render(<App services={services} />);
   await advanceTime(0);
   await advanceTime(0);
-  return {audio, storage, unmount};
+  return {
+    audio,
+    storage,
+    unmount,
+    setScreenReaderEnabled: isEnabled =>
+      act(() => screenReaderListener(isEnabled)),
+  };
 }
 
 /** Presses a button, then waits until the next press would be accepted. */

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {AssistantButton} from '../../assistant/AssistantButton';
 import type {AssistantController} from '../../assistant/assistantController';
+import type {AwaitedInput} from '../../assistant/events';
 import {getHintLines} from '../../assistant/exerciseScripts';
 import {useAssistantState} from '../../assistant/useAssistant';
 import {useScreenShown} from '../../assistant/useScreenShown';
@@ -11,7 +12,11 @@ import type {SpokenText} from '../../domain/content/narration';
 import type {Answer} from '../../domain/exercises/answer';
 import {createDisplayOrder} from '../../domain/exercises/displayOrder';
 import type {Grade} from '../../domain/grade';
-import type {LessonAction, LessonSession} from '../../domain/lessonSession';
+import type {
+  ExercisePhase,
+  LessonAction,
+  LessonSession,
+} from '../../domain/lessonSession';
 import {getExerciseXp} from '../../domain/scoring';
 import {useServices} from '../../services/ServicesContext';
 import type {Feedback} from './FeedbackPanel';
@@ -33,6 +38,21 @@ interface ExercisePlayerProps {
 
 function getExplanation(exercise: Exercise): SpokenText | undefined {
   return exercise.type === 'memory' ? undefined : exercise.explanation;
+}
+
+function getAwaitedInput(
+  phase: ExercisePhase,
+  answer: Answer | null,
+): AwaitedInput {
+  if (phase !== 'answering') {
+    return phase === 'hint' ? 'retryButton' : 'continueButton';
+  }
+  // A count or a trace can be checked before it is complete.
+  return answer === null ||
+    answer.type === 'countTap' ||
+    answer.type === 'trace'
+    ? 'answer'
+    : 'checkButton';
 }
 
 /** Presents the session's current exercise and passes the child's answers to it. */
@@ -72,16 +92,17 @@ export function ExercisePlayer({
 
   useScreenShown(isFirstTime => {
     if (!isPaused) {
-      controller.reportEvent({
-        type: isFirstTime ? 'exerciseShown' : 'exerciseResumed',
-        ...presented,
-      });
+      controller.reportEvent(
+        isFirstTime
+          ? {type: 'exerciseShown', ...presented}
+          : {type: 'exerciseResumed', phase, ...presented},
+      );
     }
   }, index);
   useIdleNudge({
     controller,
     exerciseIndex: index,
-    phase,
+    awaitedInput: getAwaitedInput(phase, answer),
     isEnabled:
       isAppActive && !isPaused && !isGestureActive && !isScreenReaderEnabled,
   });

@@ -1,6 +1,7 @@
 import {StackActions, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useAssistant} from '../../assistant/useAssistant';
+import {useScreenShown} from '../../assistant/useScreenShown';
 import type {LessonSession} from '../../domain/lessonSession';
 import type {LessonContent} from '../../services/contentRepository';
 import {useActiveProfile, useAppStore} from '../../store/AppStoreContext';
@@ -46,6 +47,11 @@ function Lesson({
 
   usePreventRemove(departure === null, openExitDialog);
   useEffect(() => departure?.navigate(), [departure]);
+  useScreenShown(() => {
+    if (openDialog === 'exit') {
+      controller.reportEvent({type: 'exitDialogShown'});
+    }
+  });
 
   function returnToResult(): void {
     const action = StackActions.popTo(

@@ -23,6 +23,7 @@ import {
   spacing,
 } from '../../theme/layout';
 import {Footer} from '../layout/Footer';
+import {AsideBanner} from './AsideBanner';
 import {FeedbackPanel, type Feedback} from './FeedbackPanel';
 import {PlayerTopBar, type PlayerTopBarProps} from './PlayerTopBar';
 import {PromptRow} from './PromptRow';
@@ -42,6 +43,7 @@ const ESTIMATED_PROMPT_HEIGHT = 96;
 interface PlayerLayoutProps {
   exercise: Exercise;
   topBar: PlayerTopBarProps;
+  /** Covers the check button, and so is shown only while that is disabled. */
   aside: SpokenText | null;
   renderAssistant: (size: number) => ReactNode;
   renderBody: (width: number, height: number) => ReactNode;
@@ -153,13 +155,10 @@ export function PlayerLayout({
             onLayout={measureViewport}
             onContentSizeChange={revealShownAnswer}>
             <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
-              <View
-                onLayout={measurePrompt}
-                style={[styles.prompt, {width: promptWidth}]}>
+              <View onLayout={measurePrompt} style={{width: promptWidth}}>
                 <PromptRow
                   assistantView={renderAssistant(assistantSize)}
                   prompt={prompt}
-                  aside={aside}
                   isStacked={hasTwoPanes || hasLargeText}
                   fontSize={isTablet ? TABLET_PROMPT_FONT_SIZE : undefined}
                 />
@@ -182,6 +181,7 @@ export function PlayerLayout({
                 onPress={() => onCheck?.()}
               />
             )}
+            {aside !== null && onCheck === null && <AsideBanner line={aside} />}
           </Footer>
         </View>
       </Screen>
@@ -206,6 +206,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.screen,
   },
-  prompt: {zIndex: 1},
   footer: {minHeight: FOOTER_HEIGHT},
 });

@@ -30,6 +30,7 @@ export function PlayerTopBar({
         icon="close"
         label={playerStrings.exit}
         onPress={onExit}
+        isThrottled
         style={styles.exitButton}
       />
       <ProgressBar
@@ -46,6 +47,7 @@ export function PlayerTopBar({
           color={colors.textOnDark}
           backgroundColor={hues.violet.dark}
           onPress={onOpenPassage}
+          isThrottled
         />
       )}
       <IconButton

@@ -1,14 +1,14 @@
 import {useEffect, useRef} from 'react';
 import type {AssistantController} from '../../assistant/assistantController';
+import type {AwaitedInput} from '../../assistant/events';
 import {MAXIMUM_NUDGE_COUNT} from '../../assistant/exerciseScripts';
-import type {ExercisePhase} from '../../domain/lessonSession';
 
 const IDLE_TIMEOUT_MS = 12000;
 
 interface IdleOptions {
   controller: AssistantController;
   exerciseIndex: number;
-  phase: ExercisePhase;
+  awaitedInput: AwaitedInput;
   isEnabled: boolean;
 }
 
@@ -16,14 +16,14 @@ interface IdleOptions {
 export function useIdleNudge({
   controller,
   exerciseIndex,
-  phase,
+  awaitedInput,
   isEnabled,
 }: IdleOptions): void {
   const timeoutCountRef = useRef(0);
 
   useEffect(() => {
     timeoutCountRef.current = 0;
-  }, [exerciseIndex]);
+  }, [awaitedInput, exerciseIndex]);
 
   useEffect(() => {
     if (!isEnabled) {
@@ -35,7 +35,7 @@ export function useIdleNudge({
       timeoutCountRef.current += 1;
       controller.reportEvent({
         type: 'idleTimedOut',
-        phase,
+        awaitedInput,
         timeoutCount: timeoutCountRef.current,
       });
     }
@@ -58,5 +58,5 @@ export function useIdleNudge({
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [controller, exerciseIndex, isEnabled, phase]);
+  }, [awaitedInput, controller, exerciseIndex, isEnabled]);
 }
