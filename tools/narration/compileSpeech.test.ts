@@ -130,3 +130,16 @@ describe('audio id', () => {
     );
   });
 });
+
+test.each([
+  ['Ce începe cu <sound:A> ca albina?', ['Ce începe cu', 'a', 'ca albina?']],
+  ['Scrie litera D mare.', ['Scrie litera', 'de', 'mare.']],
+  ['Fata din clasa I are o carte.', ['Fata din clasa întâi are o carte.']],
+])(
+  'a letter in "%s" has a segment of its own, and no other word does',
+  (source, expectedTexts) => {
+    expect(compileSpeech(source).spokenSegments.map(({text}) => text)).toEqual(
+      expectedTexts,
+    );
+  },
+);

@@ -34,13 +34,18 @@ export function compileSpeech(
   return {text, audioId: computeAudioId(spokenSegments, tone), spokenSegments};
 }
 
+/** Starts a segment at each change of language, and around each letter. */
 function groupIntoSegments(words: SpokenWord[], text: string): SpokenSegment[] {
   const segments: SpokenSegment[] = [];
-  for (const word of words) {
+  for (const [index, word] of words.entries()) {
+    const previousWord = words[index - 1];
+    const isLetterBoundary =
+      (word.isLetter || previousWord?.isLetter) &&
+      word.offset !== previousWord?.offset;
     const wordIndex =
       splitDisplayedWords(text.slice(0, word.offset + 1)).length - 1;
     const segment = segments.at(-1);
-    if (segment?.language === word.language) {
+    if (segment?.language === word.language && !isLetterBoundary) {
       segment.text += ` ${word.text}`;
       segment.wordIndexes.push(wordIndex);
     } else {

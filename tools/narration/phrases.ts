@@ -40,7 +40,7 @@ function acceptsWord(
   );
 }
 
-/** Splits `segments` at punctuation and changes of language, and around blanks and letter sounds. */
+/** Splits `segments` at their boundaries and at punctuation, and around blanks and letter sounds. */
 export function splitPhrases(segments: SpokenSegment[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (const {language, text, wordIndexes} of segments) {
@@ -50,7 +50,7 @@ export function splitPhrases(segments: SpokenSegment[]): Phrase[] {
       const kind = wordText === '' ? 'blank' : language;
       const punctuation = token.slice(wordText.length);
       const phrase = phrases.at(-1);
-      if (phrase && acceptsWord(phrase, kind, word)) {
+      if (phrase && index > 0 && acceptsWord(phrase, kind, word)) {
         phrase.words.push(word);
         phrase.punctuation = punctuation;
       } else {

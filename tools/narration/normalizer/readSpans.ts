@@ -44,7 +44,18 @@ export function readSpans(spans: Span[]): SpokenWord[] {
       text: readToken(token),
       language: token.language,
       offset: token.offset,
+      isLetter: token.isMarkedLetter ?? isLoneCapital(token),
     })),
+  );
+}
+
+/** A capital after a lower-case word, as in "litera A", is a letter unless it is a Roman numeral. */
+function isLoneCapital(token: Token): boolean {
+  return (
+    token.language === 'ro' &&
+    /^[A-ZĂÂÎȘȚ]$/.test(token.text) &&
+    /\p{Ll}$/u.test(token.previous?.text ?? '') &&
+    readToken(token) === spellLetterNames(token.text)
   );
 }
 
@@ -65,7 +76,11 @@ function applyMark(span: Span, tokens: Token[]): Token[] {
       }
       return tokens.map(token =>
         token.kind === 'word'
-          ? {...token, markedReading: spellWord(token.text)}
+          ? {
+              ...token,
+              markedReading: spellWord(token.text),
+              isMarkedLetter: span.kind !== 'syllables',
+            }
           : token,
       );
     }

@@ -12,6 +12,8 @@ export interface SpokenWord {
   language: SpokenSegment['language'];
   /** The offset in the display text of a character that this word voices. */
   offset: number;
+  /** A letter's name or sound, which must not blend into the words around it. */
+  isLetter?: boolean;
 }
 
 /**

@@ -41,6 +41,8 @@ export interface Token {
   language: SpokenSegment['language'];
   /** The reading that a speech mark prescribes. */
   markedReading?: string;
+  /** Set by a `letter` or `sound` mark. */
+  isMarkedLetter?: boolean;
   previous?: Token;
   next?: Token;
 }
