@@ -85,7 +85,7 @@ lessons:
         answer: gât
         distractors: [cot, genunchi]
       - type: order
-        prompt: Așază-le de sus în jos, ca pe corpul tău.
+        prompt: Așază-le ca pe corpul tău, începând de sus.
         hint: Pornește de la frunte și coboară.
         items: [{image: eyes, text: ochii}, {image: nose, text: nasul}, {image: mouth, text: gura}, {image: foot, text: talpa}]
   - id: g0-personal-development-ma-spal-pe-maini-pas-cu-pas

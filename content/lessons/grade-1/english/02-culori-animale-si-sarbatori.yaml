@@ -170,7 +170,7 @@ lessons:
         hint: Numără în engleză. Numărul vine după <en:five>.
       - type: fillBlank
         prompt: Cere politicos fructul din imagine.
-        sentence: <en:A ___, please.>
+        sentence: <en:Can I have a ___, please?>
         image: lemon
         hint: Numele lui seamănă cu „limonadă”.
         answer: <en:lemon>

@@ -32,7 +32,7 @@ lessons:
         distractors: [coatele, degetele]
         hint: Cobori ca și cum te-ai așeza pe un scaun.
       - type: order
-        prompt: Așază exercițiile de sus în jos.
+        prompt: Așază exercițiile începând de la cap.
         items:
           - {image: child, text: Aplec ușor capul.}
           - {image: flexed_biceps, text: Rotesc brațele.}

@@ -16,7 +16,7 @@ lessons:
         answer: destinatarul
         distractors: [expeditorul, poștașul]
       - type: order
-        prompt: Așază părțile scrisorii, de sus în jos.
+        prompt: Așază părțile scrisorii, începând de sus.
         hint: Începe cu locul și data, încheie cu numele.
         items: ["Sibiu, 5 mai", "Dragă bunicule,", Am câștigat concursul de șah!, "Cu drag,", Mara]
       - type: dragMatch
