@@ -1,7 +1,7 @@
 title: Termin alfabetul
 lessons:
   - id: g1-romanian-scriu-de-mana-j-si-h
-    title: Scriu de mână j, J, h și H
+    title: Scriu de mână <say:j, J, h și H|literele J și H, mici și mari>
     image: hamster
     intro:
       - text: „Joc” și „Jana” încep cu sunetul <sound:J>. Litera lui coboară sub linie, cu o buclă.
@@ -52,7 +52,7 @@ lessons:
         items: [Horia, joacă, șah.]
 
   - id: g1-romanian-scriu-de-mana-g
-    title: Scriu de mână g și G
+    title: Scriu de <say:mână|mână litera> <letter:g> <say:și G|, mică și mare>
     image: goose
     intro:
       - text: „Gâscă” începe cu sunetul <sound:G>. Litera mică are un oval și o buclă sub linie.
@@ -96,7 +96,7 @@ lessons:
         distractors: [gutui, legume]
 
   - id: g1-romanian-scriu-de-mana-t-cu-virgula
-    title: Scriu de mână ț și Ț
+    title: Scriu de <say:mână|mână litera> <letter:ț> <say:și Ț|, mică și mare>
     image: turtle
     intro:
       - text: „Țestoasă” începe cu sunetul <sound:Ț>. Litera lui se scrie ca <letter:t>, cu o virguliță dedesubt.
@@ -142,7 +142,7 @@ lessons:
         items: [măr, ți, șor]
 
   - id: g1-romanian-scriu-de-mana-z
-    title: Scriu de mână z și Z
+    title: Scriu de <say:mână|mână litera> <letter:z> <say:și Z|, mică și mare>
     image: zebra
     intro:
       - text: „Zebră” începe cu sunetul <sound:Z>, ca zumzetul albinei. Litera mică merge în zigzag.
@@ -190,7 +190,7 @@ lessons:
         distractors: [{image: kite}, {image: stork}]
 
   - id: g1-romanian-scriu-de-mana-f
-    title: Scriu de mână f și F
+    title: Scriu de <say:mână|mână litera> <letter:f> <say:și F|, mică și mare>
     image: butterfly
     intro:
       - text: „Fluture” începe cu sunetul <sound:F>. Litera mică are o buclă sus și una sub linie.
@@ -237,7 +237,7 @@ lessons:
         items: [Furnica, poartă, o, frunză.]
 
   - id: g1-romanian-scriu-de-mana-x-si-k
-    title: Scriu de mână x, X, k și K
+    title: Scriu de mână <say:x, X, k și K|literele X și K, mici și mari>
     image: xylophone
     intro:
       - text: În „xilofon” și „taxi”, litera X ține locul a două sunete, <sound:C> și <sound:S>.
@@ -290,7 +290,7 @@ lessons:
           - [{image: martial_arts_uniform}, karate]
 
   - id: g1-romanian-scriu-de-mana-q-w-si-y
-    title: Scriu de mână q, Q, w, W, y și Y
+    title: Scriu de mână <say:q, Q, w, W, y și Y|literele Q, W și Y, mici și mari>
     image: kiwi_fruit
     intro:
       - text: Literele de azi vin din alte limbi și apar rar. Litera Q se află în numele țării Qatar.

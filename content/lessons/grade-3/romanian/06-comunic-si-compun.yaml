@@ -176,7 +176,7 @@ lessons:
     intro:
       - text: Afișul se lipește la vedere și are litere mari. Fluturașul este o foaie mică, împărțită trecătorilor. Amândouă spun pe scurt ce, când și unde se întâmplă.
         image: placard
-    passage: "Târgul cărților călătoare\nVineri, 15 mai, de la ora 10, în curtea școlii\nAdu o carte citită și ia alta în schimb!\nIntrarea este liberă.\nDacă plouă, ne mutăm în sala de sport."
+    passage: "Târgul cărților <say:călătoare|călătoare.>\nVineri, 15 mai, de la ora 10, în curtea <say:școlii|școlii.>\nAdu o carte citită și ia alta în schimb!\nIntrarea este liberă.\nDacă plouă, ne mutăm în sala de sport."
     exercises:
       - type: dragMatch
         prompt: Ce afli din afișul târgului?
@@ -218,7 +218,7 @@ lessons:
         image: postbox
       - text: Cel care o trimite este expeditorul. Cel care o primește este destinatarul.
         image: {kind: row, images: [girl, postbox, old_woman], operator: arrow}
-    passage: "Sinaia, 8 august\nDragă bunico,\nAzi am vizitat Castelul Peleș. Mâine urcăm cu telecabina. Mi-e dor de tine!\nTe îmbrățișez,\nIlinca\nCătre: Elena Pop, strada Teilor, numărul 5, Arad"
+    passage: "Sinaia, 8 <say:august|august.>\nDragă bunico,\nAzi am vizitat Castelul Peleș. Mâine urcăm cu telecabina. Mi-e dor de tine!\nTe îmbrățișez,\n<say:Ilinca|Ilinca.>\nCătre: Elena Pop, strada Teilor, numărul 5, Arad"
     exercises:
       - type: dragMatch
         prompt: Ce rol are fiecare în cartea poștală?

@@ -85,7 +85,7 @@ lessons:
     intro:
       - text: Transportul rutier se face pe șosele, cel feroviar pe șine, cel naval pe apă, iar cel aerian prin aer. Prin munți, drumurile urmează văile și trecătorile.
         image: motorway
-      - text: Constanța este cel mai mare port maritim al țării. Galați, Brăila și Giurgiu sunt porturi la Dunăre. Canalul Dunăre–Marea Neagră scurtează drumul navelor spre Constanța.
+      - text: Constanța este cel mai mare port maritim al țării. Galați, Brăila și Giurgiu sunt porturi la Dunăre. Canalul <say:Dunăre–Marea|Dunăre Marea> Neagră scurtează drumul navelor spre Constanța.
         image: ship
     exercises:
       - type: dragMatch

@@ -45,7 +45,7 @@ lessons:
         distractors: [Vrea să prindă iar pasărea., Se grăbește să ducă banii.]
 
   - id: g4-romanian-vizita-de-i-l-caragiale
-    title: „Vizită...” de I. L. Caragiale
+    title: „Vizită...” de <say:I. L.|Ion Luca> Caragiale
     image: hot_beverage
     intro:
       - text: Ion Luca Caragiale a scris schițe, povestiri scurte în care râde de defectele oamenilor.
