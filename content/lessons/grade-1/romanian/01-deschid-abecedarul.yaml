@@ -46,7 +46,7 @@ lessons:
         items: [sunet, silabă, cuvânt, propoziție]
 
   - id: g1-romanian-scriu-de-mana-a
-    title: Scriu de <say:mână|mână litera> <letter:a> <say:și A|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:a> <say:și A|mică și mare>
     image: honeybee
     intro:
       - text: Sunetul <sound:A> se aude la început în „albină”. Litera mică de mână are un oval și un bastonaș.
@@ -89,7 +89,7 @@ lessons:
         distractors: [la început, la sfârșit]
 
   - id: g1-romanian-scriu-de-mana-m
-    title: Scriu de <say:mână|mână litera> <letter:m> <say:și M|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:m> <say:și M|mică și mare>
     image: red_apple
     intro:
       - text: „Măr” începe cu sunetul <sound:M>. Litera mică de mână are trei bastonașe, rotunjite sus.
@@ -138,7 +138,7 @@ lessons:
           - [{image: {kind: glyph, glyph: a, style: cursive}}, a]
 
   - id: g1-romanian-scriu-de-mana-i
-    title: Scriu de <say:mână|mână litera> <letter:i> <say:și I|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:i> <say:și I|mică și mare>
     image: ring
     intro:
       - text: „Inel” începe cu sunetul <sound:I>. Litera mică este un bastonaș cu un punct deasupra.
@@ -180,7 +180,7 @@ lessons:
         items: [m, a, i]
 
   - id: g1-romanian-scriu-de-mana-n
-    title: Scriu de <say:mână|mână litera> <letter:n> <say:și N|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:n> <say:și N|mică și mare>
     image: cloud
     intro:
       - text: „Nor” începe cu sunetul <sound:N>. Litera mică are doar două bastonașe. Nu o confunda cu <letter:m>, care are trei!
@@ -226,7 +226,7 @@ lessons:
         items: [N, i, n, a]
 
   - id: g1-romanian-scriu-de-mana-e
-    title: Scriu de <say:mână|mână litera> <letter:e> <say:și E|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:e> <say:și E|mică și mare>
     image: elephant
     intro:
       - text: „Elefant” începe cu sunetul <sound:E>. Litera mică de mână seamănă cu o buclă.
@@ -273,7 +273,7 @@ lessons:
         distractors: [Ene, Ana, Emi]
 
   - id: g1-romanian-scriu-de-mana-u
-    title: Scriu de <say:mână|mână litera> <letter:u> <say:și U|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:u> <say:și U|mică și mare>
     image: bear
     intro:
       - text: „Urs” începe cu sunetul <sound:U>. Litera mică are două bastonașe rotunjite jos, ca o cupă.

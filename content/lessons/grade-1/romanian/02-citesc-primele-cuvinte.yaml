@@ -1,7 +1,7 @@
 title: Citesc primele cuvinte
 lessons:
   - id: g1-romanian-scriu-de-mana-r
-    title: Scriu de <say:mână|mână litera> <letter:r> <say:și R|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:r> <say:și R|mică și mare>
     image: duck
     intro:
       - text: „Rață” începe cu sunetul <sound:R>. Litera mică de mână are sus un mic acoperiș.
@@ -44,7 +44,7 @@ lessons:
         items: [Maria, are, mure.]
 
   - id: g1-romanian-scriu-de-mana-o
-    title: Scriu de <say:mână|mână litera> <letter:o> <say:și O|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:o> <say:și O|mică și mare>
     image: egg
     intro:
       - text: „Ou” începe cu sunetul <sound:O>. Litera mică este un oval cu o codiță sus.
@@ -92,7 +92,7 @@ lessons:
         distractors: [nor, nai]
 
   - id: g1-romanian-scriu-de-mana-c
-    title: Scriu de <say:mână|mână litera> <letter:c> <say:și C|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:c> <say:și C|mică și mare>
     image: horse
     intro:
       - text: „Cal” începe cu sunetul <sound:C>. Litera mică este un oval deschis spre dreapta.
@@ -137,7 +137,7 @@ lessons:
         items: [Co, ri, na]
 
   - id: g1-romanian-scriu-de-mana-a-cu-caciula
-    title: Scriu de <say:mână|mână litera> <letter:ă> <say:și Ă|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:ă> <say:și Ă|mică și mare>
     image: pear
     intro:
       - text: În „pară”, ultimul sunet este <sound:Ă>. Litera lui se scrie ca <letter:a>, dar poartă o căciuliță.
@@ -181,7 +181,7 @@ lessons:
         items: [Ana, are, un, măr.]
 
   - id: g1-romanian-scriu-de-mana-l
-    title: Scriu de <say:mână|mână litera> <letter:l> <say:și L|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:l> <say:și L|mică și mare>
     image: lion
     intro:
       - text: „Leu” începe cu sunetul <sound:L>. Litera mică de mână este o buclă înaltă.
@@ -228,7 +228,7 @@ lessons:
         distractors: [alună, cană]
 
   - id: g1-romanian-scriu-de-mana-t
-    title: Scriu de <say:mână|mână litera> <letter:t> <say:și T|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:t> <say:și T|mică și mare>
     image: locomotive
     intro:
       - text: „Tren” începe cu sunetul <sound:T>. Litera mică este un baston înalt, tăiat de o liniuță.

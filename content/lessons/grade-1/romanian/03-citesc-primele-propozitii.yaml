@@ -1,7 +1,7 @@
 title: Citesc primele propoziții
 lessons:
   - id: g1-romanian-scriu-de-mana-s
-    title: Scriu de <say:mână|mână litera> <letter:s> <say:și S|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:s> <say:și S|mică și mare>
     image: sun
     intro:
       - text: „Soare” începe cu sunetul <sound:S>. Litera mică are un vârf și o burtică rotundă.
@@ -45,7 +45,7 @@ lessons:
         items: [Sara, stă, la, masă.]
 
   - id: g1-romanian-scriu-de-mana-p
-    title: Scriu de <say:mână|mână litera> <letter:p> <say:și P|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:p> <say:și P|mică și mare>
     image: parrot
     intro:
       - text: „Papagal” începe cu sunetul <sound:P>. Litera mică are un picior lung, care coboară sub linie.
@@ -91,7 +91,7 @@ lessons:
         distractors: [cu, spre]
 
   - id: g1-romanian-scriu-de-mana-v
-    title: Scriu de <say:mână|mână litera> <letter:v> <say:și V|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:v> <say:și V|mică și mare>
     image: fox
     intro:
       - text: „Vulpe” începe cu sunetul <sound:V>. Litera mică seamănă cu o vază și se termină sus, cu o codiță.
@@ -136,7 +136,7 @@ lessons:
         distractors: [Victor are o vioară., Vera are un avion.]
 
   - id: g1-romanian-scriu-de-mana-d
-    title: Scriu de <say:mână|mână litera> <letter:d> <say:și D|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:d> <say:și D|mică și mare>
     image: dolphin
     intro:
       - text: „Delfin” începe cu sunetul <sound:D>. Litera mică are un oval și, în dreapta, un baston înalt.
@@ -186,7 +186,7 @@ lessons:
         items: [Dan, doarme, pe, canapea.]
 
   - id: g1-romanian-scriu-de-mana-s-cu-virgula
-    title: Scriu de <say:mână|mână litera> <letter:ș> <say:și Ș|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:ș> <say:și Ș|mică și mare>
     image: snake
     intro:
       - text: „Șarpe” începe cu sunetul <sound:Ș>. Litera lui se scrie ca <letter:s>, cu o virguliță dedesubt.
@@ -282,7 +282,7 @@ lessons:
         explanation: Scriem „mână”, cu Â, fiindcă sunetul este în interior.
 
   - id: g1-romanian-scriu-de-mana-b
-    title: Scriu de <say:mână|mână litera> <letter:b> <say:și B|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:b> <say:și B|mică și mare>
     image: balloon
     intro:
       - text: „Balon” începe cu sunetul <sound:B>. Litera mică are o buclă înaltă și o codiță.

@@ -52,7 +52,7 @@ lessons:
         items: [Horia, joacă, șah.]
 
   - id: g1-romanian-scriu-de-mana-g
-    title: Scriu de <say:mână|mână litera> <letter:g> <say:și G|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:g> <say:și G|mică și mare>
     image: goose
     intro:
       - text: „Gâscă” începe cu sunetul <sound:G>. Litera mică are un oval și o buclă sub linie.
@@ -96,7 +96,7 @@ lessons:
         distractors: [gutui, legume]
 
   - id: g1-romanian-scriu-de-mana-t-cu-virgula
-    title: Scriu de <say:mână|mână litera> <letter:ț> <say:și Ț|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:ț> <say:și Ț|mică și mare>
     image: turtle
     intro:
       - text: „Țestoasă” începe cu sunetul <sound:Ț>. Litera lui se scrie ca <letter:t>, cu o virguliță dedesubt.
@@ -142,7 +142,7 @@ lessons:
         items: [măr, ți, șor]
 
   - id: g1-romanian-scriu-de-mana-z
-    title: Scriu de <say:mână|mână litera> <letter:z> <say:și Z|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:z> <say:și Z|mică și mare>
     image: zebra
     intro:
       - text: „Zebră” începe cu sunetul <sound:Z>, ca zumzetul albinei. Litera mică merge în zigzag.
@@ -190,7 +190,7 @@ lessons:
         distractors: [{image: kite}, {image: stork}]
 
   - id: g1-romanian-scriu-de-mana-f
-    title: Scriu de <say:mână|mână litera> <letter:f> <say:și F|, mică și mare>
+    title: Scriu de <say:mână|mână litera> <letter:f> <say:și F|mică și mare>
     image: butterfly
     intro:
       - text: „Fluture” începe cu sunetul <sound:F>. Litera mică are o buclă sus și una sub linie.
