@@ -1,5 +1,5 @@
 import {getClipPath} from '../../src/domain/content/pack';
-import {getSoundEffectPath} from '../../src/domain/soundEffect';
+import {getSoundEffectPath, SOUND_EFFECTS} from '../../src/domain/soundEffect';
 import type {
   Clip,
   ClipPlayer,
@@ -43,9 +43,19 @@ export const browserClipPlayer: ClipPlayer = {
   },
 };
 
+const audioByEffect = new Map(
+  SOUND_EFFECTS.map(effect => [
+    effect,
+    new Audio(`/audio/${getSoundEffectPath(effect)}`),
+  ]),
+);
+
 export const browserSoundEffectPlayer: SoundEffectPlayer = {
-  playEffect: effect =>
-    playAudio(new Audio(`/audio/${getSoundEffectPath(effect)}`)),
+  playEffect(effect) {
+    const audio = audioByEffect.get(effect)!;
+    audio.currentTime = 0;
+    playAudio(audio);
+  },
 };
 
 export const browserSpeechEngine: SpeechEngine = {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import type {Grade} from '../domain/grade';
 import {childStrings} from '../strings/children';
@@ -16,7 +16,7 @@ interface AssistantButtonProps {
 }
 
 /** The screen's assistant, in the pose that `controller` sets. */
-export function AssistantButton({
+function UnmemoizedAssistantButton({
   controller,
   grade,
   size,
@@ -39,6 +39,8 @@ export function AssistantButton({
     </Pressable>
   );
 }
+
+export const AssistantButton = memo(UnmemoizedAssistantButton);
 
 const styles = StyleSheet.create({
   pressed: {transform: [{scale: 0.94}]},

@@ -1,7 +1,6 @@
-import {useEffect, type ReactElement} from 'react';
+import {memo, useEffect, type ReactElement} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import Animated, {
-  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -14,8 +13,6 @@ import type {Grade} from '../domain/grade';
 import {getSpritePaths, SPRITE_CELL_COUNT, type Pose} from './spritePaths';
 import {useSpriteFrame} from './useSpriteFrame';
 
-const BREATH_DURATION_MS = 1500;
-const BREATH_STRETCH = 0.03;
 const JUMP_DURATION_MS = 190;
 const JUMP_HEIGHT_RATIO = 0.14;
 const JUMP_COUNT = 2;
@@ -37,7 +34,7 @@ function snapSizeToPixels(size: number): number {
   return (cellPixels * SPRITE_CELL_COUNT) / PixelRatio.get();
 }
 
-export function AssistantSprite({
+function UnmemoizedAssistantSprite({
   grade,
   size,
   pose = 'idle',
@@ -45,19 +42,8 @@ export function AssistantSprite({
 }: AssistantSpriteProps): ReactElement {
   const frame = useSpriteFrame(pose, isAnimated);
   const drawnSize = snapSizeToPixels(size);
-  const breath = useSharedValue(0);
-  const jump = useSharedValue(0);
 
-  useEffect(() => {
-    if (!isAnimated) {
-      return;
-    }
-    breath.set(0);
-    breath.set(
-      withRepeat(withTiming(1, {duration: BREATH_DURATION_MS}), -1, true),
-    );
-    return () => cancelAnimation(breath);
-  }, [breath, isAnimated]);
+  const jump = useSharedValue(0);
 
   useEffect(() => {
     if (isAnimated && pose === 'celebrate') {
@@ -73,14 +59,9 @@ export function AssistantSprite({
     }
   }, [isAnimated, jump, pose]);
 
-  const motionStyle = useAnimatedStyle(() => {
-    const stretch = breath.get() * BREATH_STRETCH;
-    // Half of the stretch is offset, so that the feet stay on the ground.
-    const lift = jump.get() * JUMP_HEIGHT_RATIO + stretch / 2;
-    return {
-      transform: [{translateY: -lift * drawnSize}, {scaleY: 1 + stretch}],
-    };
-  });
+  const motionStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: -jump.get() * JUMP_HEIGHT_RATIO * drawnSize}],
+  }));
 
   return (
     <View aria-hidden style={[styles.box, {width: size, height: size}]}>
@@ -97,6 +78,8 @@ export function AssistantSprite({
     </View>
   );
 }
+
+export const AssistantSprite = memo(UnmemoizedAssistantSprite);
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'flex-end'},

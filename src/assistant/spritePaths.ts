@@ -3,12 +3,14 @@ import sprites from './sprites.json';
 
 export const SPRITE_CELL_COUNT = sprites.size;
 const TRANSPARENT_KEY = '.';
+/** Exhaling drops this row of the belly, so the body sinks by one cell and the feet stay. */
+const BELLY_ROW_INDEX = 26;
 
 export type Pose = keyof typeof sprites.poses;
 type LayerName = keyof typeof sprites.layers;
 
 /** The variant of each layer, such as `{eyes: 'open', mouth: 'smile', …}`. */
-export type SpriteFrame = Record<LayerName, string>;
+export type SpriteFrame = Record<LayerName, string> & {isExhaling?: boolean};
 
 interface SpritePath {
   color: string;
@@ -46,6 +48,10 @@ function composeCells(grade: Grade, frame: SpriteFrame): string[][] {
       }),
     );
   }
+  if (frame.isExhaling) {
+    cells.splice(BELLY_ROW_INDEX, 1);
+    cells.unshift([]);
+  }
   return cells;
 }
 
@@ -82,7 +88,11 @@ function createSpritePaths(grade: Grade, frame: SpriteFrame): SpritePath[] {
 
 /** Returns one path per colour, in drawing order. */
 export function getSpritePaths(grade: Grade, frame: SpriteFrame): SpritePath[] {
-  const cacheKey = [grade, ...LAYER_NAMES.map(name => frame[name])].join();
+  const cacheKey = [
+    grade,
+    frame.isExhaling,
+    ...LAYER_NAMES.map(name => frame[name]),
+  ].join();
   const paths = pathsByFrame.get(cacheKey) ?? createSpritePaths(grade, frame);
   pathsByFrame.set(cacheKey, paths);
   return paths;

@@ -52,3 +52,8 @@ test('a frame has one path per colour', () => {
   expect(pathColors).toEqual([...new Set(pathColors)]);
   expect(pathColors).toHaveLength(11);
 });
+
+test('the body breathes in and out', () => {
+  const breaths = sampleFrames({}, 3000).map(frame => frame.isExhaling);
+  expect(new Set(breaths)).toEqual(new Set([false, true]));
+});

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSpeechState} from '../services/speechState';
 import {getPoseFrame, type Pose, type SpriteFrame} from './spritePaths';
 
@@ -7,6 +8,8 @@ const BLINK_DURATION_MS = 140;
 const BLINK_INTERVALS_MS = [2600, 4100, 1800, 3400, 500, 4700, 2900];
 const MOUTH_FRAME_MS = 110;
 const TALKING_MOUTHS = ['half', 'open', 'half', 'round'];
+const BREATH_FRAME_MS = 1100;
+const BREATHS = ['in', 'out'];
 const WAVE_FRAME_MS = 260;
 const WAVING_ARMS = ['up', 'wave'];
 
@@ -47,9 +50,10 @@ function useIsBlinking(isEnabled: boolean): boolean {
   return isEnabled && isBlinking;
 }
 
-/** Returns the frame of `pose`, with the blink, the wave and the talking mouth applied. */
+/** Returns the frame of `pose`, with the breath, the blink, the wave and the talking mouth applied. */
 export function useSpriteFrame(pose: Pose, isAnimated: boolean): SpriteFrame {
   const frame = getPoseFrame(pose);
+  const isMotionReduced = useReducedMotion();
   const isWordSpoken = useSpeechState(
     state => isAnimated && state.wordIndex !== null,
   );
@@ -60,8 +64,14 @@ export function useSpriteFrame(pose: Pose, isAnimated: boolean): SpriteFrame {
     WAVE_FRAME_MS,
     isAnimated && pose === 'greet',
   );
+  const breath = useCycledVariant(
+    BREATHS,
+    BREATH_FRAME_MS,
+    isAnimated && !isMotionReduced,
+  );
   return {
     ...frame,
+    isExhaling: breath === 'out',
     eyes: isBlinking ? 'closed' : frame.eyes,
     mouth: mouth ?? frame.mouth,
     leftArm: leftArm ?? frame.leftArm,

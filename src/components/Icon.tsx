@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps, ReactElement} from 'react';
+import {memo, type ComponentProps, type ReactElement} from 'react';
 import {colors} from '../theme/colors';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon: the control around it carries the label. */
-export function Icon({
+function UnmemoizedIcon({
   name,
   size = 24,
   color = colors.text,
@@ -20,3 +20,5 @@ export function Icon({
     <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
   );
 }
+
+export const Icon = memo(UnmemoizedIcon);

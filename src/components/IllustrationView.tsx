@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Illustration} from '../domain/content/exercise';
 import {FigureView} from './figures/FigureView';
@@ -13,7 +13,7 @@ interface IllustrationViewProps {
 }
 
 /** Centres a picture or a figure in a box of `width` by `height`. */
-export function IllustrationView({
+function UnmemoizedIllustrationView({
   illustration,
   width,
   height,
@@ -36,6 +36,8 @@ export function IllustrationView({
     </View>
   );
 }
+
+export const IllustrationView = memo(UnmemoizedIllustrationView);
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center'},

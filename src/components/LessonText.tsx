@@ -1,4 +1,4 @@
-import {Fragment, type ReactElement, type ReactNode} from 'react';
+import {Fragment, memo, type ReactElement, type ReactNode} from 'react';
 import {
   StyleSheet,
   Text,
@@ -71,7 +71,7 @@ function TypesetWord({
  * Lesson text and speech, with stacked fractions. It subscribes to the narrator
  * itself, so a change of the spoken word re-renders nothing else.
  */
-export function LessonText({
+function UnmemoizedLessonText({
   text,
   audioId,
   variant = 'lesson',
@@ -151,6 +151,8 @@ export function LessonText({
     </View>
   );
 }
+
+export const LessonText = memo(UnmemoizedLessonText);
 
 function highlightWord(text: string, wordIndex: number | null): ReactNode {
   if (wordIndex === null) {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Image, type ImageStyle, type StyleProp} from 'react-native';
 import {useServices} from '../services/ServicesContext';
 
@@ -9,7 +9,7 @@ interface PictureProps {
 }
 
 /** A square picture from the pack. The view around it carries any description. */
-export function Picture({imageId, size, style}: PictureProps): ReactElement {
+function UnmemoizedPicture({imageId, size, style}: PictureProps): ReactElement {
   const {contentSource} = useServices();
   return (
     <Image
@@ -21,3 +21,5 @@ export function Picture({imageId, size, style}: PictureProps): ReactElement {
     />
   );
 }
+
+export const Picture = memo(UnmemoizedPicture);

@@ -1,10 +1,11 @@
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {memo, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
@@ -49,10 +50,10 @@ interface CountedObjectProps {
   ordinal: number;
   badgeColor: string;
   isDisabled: boolean;
-  onPress: () => void;
+  onPress: (index: number) => void;
 }
 
-function CountedObject({
+function UnmemoizedCountedObject({
   payload,
   index,
   rect,
@@ -80,7 +81,7 @@ function CountedObject({
         isCounted ? exerciseStrings.formatCounted(ordinal) : undefined,
       )}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onPress(index)}
       style={({pressed}) => [
         styles.centered,
         getRectStyle(rect),
@@ -110,6 +111,8 @@ function CountedObject({
     </Pressable>
   );
 }
+
+const CountedObject = memo(UnmemoizedCountedObject);
 
 export function CountTapExercise(
   props: ExerciseProps<'countTap'>,
@@ -146,12 +149,12 @@ export function CountTapExercise(
     onAnswerChange,
   );
 
-  function countObject(index: number): void {
+  const countObject = useLatestCallback((index: number): void => {
     if (!countedIndexes.includes(index)) {
       setCountedIndexes([...countedIndexes, index]);
       onInteraction({type: 'objectCounted', count: count + 1});
     }
-  }
+  });
 
   function clearCount(): void {
     setCountedIndexes([]);
@@ -177,7 +180,7 @@ export function CountTapExercise(
             ordinal={shownIndexes.indexOf(index) + 1}
             badgeColor={hues[hue].dark}
             isDisabled={phase !== 'answering'}
-            onPress={() => countObject(index)}
+            onPress={countObject}
           />
         ))}
         {isDemonstrating && (

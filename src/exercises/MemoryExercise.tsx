@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {AppText} from '../components/AppText';
 import {
   getMemoryCards,
@@ -42,7 +43,10 @@ export function MemoryExercise(props: ExerciseProps<'memory'>): ReactElement {
       ),
     [cards, box],
   );
-  const rects = createGridRects(cards.length, grid, box.width);
+  const rects = useMemo(
+    () => createGridRects(cards.length, grid, box.width),
+    [cards, grid, box],
+  );
 
   const [game, setGame] = useState(INITIAL_MEMORY_GAME);
   const {openIndexes, matchedIndexes, flipCount} = game;
@@ -63,7 +67,8 @@ export function MemoryExercise(props: ExerciseProps<'memory'>): ReactElement {
     return () => clearTimeout(timeout);
   }, [isMismatchOpen]);
 
-  function openCard(cardIndex: number): void {
+  const openCard = useLatestCallback((position: number): void => {
+    const cardIndex = displayOrder[position];
     const nextGame = openMemoryCard(payload, game, cardIndex);
     if (nextGame === game) {
       return;
@@ -74,7 +79,7 @@ export function MemoryExercise(props: ExerciseProps<'memory'>): ReactElement {
     if (nextGame.matchedIndexes.includes(cardIndex)) {
       onInteraction({type: 'pairMatched'});
     }
-  }
+  });
 
   const unmatchedRects = rects.filter(
     (_, position) => !matchedIndexes.includes(displayOrder[position]),
@@ -92,7 +97,7 @@ export function MemoryExercise(props: ExerciseProps<'memory'>): ReactElement {
             itemLayout={grid.itemLayout}
             isOpen={openIndexes.includes(cardIndex)}
             isMatched={matchedIndexes.includes(cardIndex)}
-            onPress={() => openCard(cardIndex)}
+            onPress={openCard}
           />
         ))}
         {isDemonstrating && unmatchedRects.length > 0 && (

@@ -15,6 +15,7 @@ function getItemName(item) {
 export async function tapButton({page, touchscreen}, name) {
   const button = page.getByRole('button', {name, disabled: false});
   await page.waitForTimeout(PRESS_THROTTLE_MS);
+  await button.scrollIntoViewIfNeeded();
   await touchscreen.tapElement(button);
 }
 

@@ -1,5 +1,4 @@
 import {execFileSync, spawn} from 'node:child_process';
-import {once} from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -8,6 +7,24 @@ import {FIXTURE_PACK_DIRECTORY} from './fixturePack';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/vite/bin/vite.js');
+
+/** Rejects with the server's output when it exits before it listens. */
+function readServerOrigin(server) {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    server.stderr.on('data', chunk => (output += chunk));
+    server.stdout.on('data', chunk => {
+      output += chunk;
+      const match = output.match(/http:\/\/[\d.]+:\d+/);
+      if (match !== null) {
+        resolve(match[0]);
+      }
+    });
+    server.on('close', () =>
+      reject(new Error(`vite preview exited: ${output}`)),
+    );
+  });
+}
 
 /** Builds the preview for production, serves it on a free port and launches Chromium. */
 export async function startPreview(packDirectory = FIXTURE_PACK_DIRECTORY) {
@@ -39,10 +56,7 @@ export async function startPreview(packDirectory = FIXTURE_PACK_DIRECTORY) {
     [VITE_PATH, 'preview', '--port', '0', ...viteArguments],
     options,
   );
-  let output = '';
-  while (!/http:\/\/[\d.]+:\d+/.test(output)) {
-    output += await once(server.stdout, 'data');
-  }
+  const origin = await readServerOrigin(server);
   const browser = await chromium.launch({
     executablePath:
       process.env.CHROMIUM_PATH ??
@@ -50,7 +64,7 @@ export async function startPreview(packDirectory = FIXTURE_PACK_DIRECTORY) {
     args: ['--autoplay-policy=no-user-gesture-required'],
   });
   return {
-    origin: output.match(/http:\/\/[\d.]+:\d+/)[0],
+    origin,
     browser,
     async close() {
       await browser.close();

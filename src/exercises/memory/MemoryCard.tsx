@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {memo, useEffect, type ReactElement} from 'react';
 import {Pressable, StyleSheet, type ViewStyle} from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -27,7 +27,7 @@ interface MemoryCardProps {
   itemLayout: ItemLayout;
   isOpen: boolean;
   isMatched: boolean;
-  onPress: () => void;
+  onPress: (position: number) => void;
 }
 
 /** `visibility` is 1 for a side that faces the child and 0 for one that faces away. */
@@ -49,7 +49,7 @@ function getSideStyle(
   };
 }
 
-export function MemoryCard({
+function UnmemoizedMemoryCard({
   item,
   position,
   rect,
@@ -90,7 +90,7 @@ export function MemoryCard({
         )}
         aria-expanded={isFaceUp}
         disabled={isMatched}
-        onPress={onPress}
+        onPress={() => onPress(position)}
         style={({pressed}) => [styles.fill, pressed && styles.pressed]}>
         <Animated.View style={[StyleSheet.absoluteFill, frontStyle]}>
           <Card
@@ -114,6 +114,8 @@ export function MemoryCard({
     </StatusFrame>
   );
 }
+
+export const MemoryCard = memo(UnmemoizedMemoryCard);
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

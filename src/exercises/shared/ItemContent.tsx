@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IllustrationView} from '../../components/IllustrationView';
 import {LessonText} from '../../components/LessonText';
@@ -25,7 +25,7 @@ export function isItemSpoken(
 }
 
 /** The illustration and label of an item. The control around it carries its name. */
-export function ItemContent({
+function UnmemoizedItemContent({
   item,
   layout,
   isLabelHidden = false,
@@ -61,6 +61,8 @@ export function ItemContent({
     </View>
   );
 }
+
+export const ItemContent = memo(UnmemoizedItemContent);
 
 const styles = StyleSheet.create({
   row: {

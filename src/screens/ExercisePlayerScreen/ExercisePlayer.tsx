@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {AssistantButton} from '../../assistant/AssistantButton';
 import type {AssistantController} from '../../assistant/assistantController';
 import type {AwaitedInput} from '../../assistant/events';
@@ -107,11 +108,11 @@ export function ExercisePlayer({
       isAppActive && !isPaused && !isGestureActive && !isScreenReaderEnabled,
   });
 
-  function replayPrompt(): void {
+  const replayPrompt = useLatestCallback((): void => {
     controller.reportEvent({type: 'promptRequested', ...presented});
-  }
+  });
 
-  function replayCurrentLine(): void {
+  const replayCurrentLine = useLatestCallback((): void => {
     if (phase === 'hint' || phase === 'answerShown') {
       controller.reportEvent({
         type: phase === 'hint' ? 'hintRequested' : 'answerRequested',
@@ -120,15 +121,17 @@ export function ExercisePlayer({
     } else {
       replayPrompt();
     }
-  }
+  });
 
-  function handleAnswerChange(changedAnswer: Answer | null): void {
-    if (changedAnswer?.type === 'memory') {
-      dispatchAction({type: 'answerSubmitted', answer: changedAnswer});
-    } else {
-      setDraft({index, answer: changedAnswer});
-    }
-  }
+  const handleAnswerChange = useLatestCallback(
+    (changedAnswer: Answer | null): void => {
+      if (changedAnswer?.type === 'memory') {
+        dispatchAction({type: 'answerSubmitted', answer: changedAnswer});
+      } else {
+        setDraft({index, answer: changedAnswer});
+      }
+    },
+  );
 
   function getFeedback(): Feedback | null {
     const onPress = (): void =>

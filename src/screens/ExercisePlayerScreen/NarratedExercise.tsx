@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {AssistantController} from '../../assistant/assistantController';
 import {useAssistantState} from '../../assistant/useAssistant';
 import {usePlaySoundEffect} from '../../components/SoundEffectContext';
@@ -17,7 +17,7 @@ interface NarratedExerciseProps
 }
 
 /** Connects an exercise body to the assistant and the sound effects. */
-export function NarratedExercise({
+function UnmemoizedNarratedExercise({
   controller,
   onGestureChange,
   ...exerciseProps
@@ -66,3 +66,5 @@ export function NarratedExercise({
     />
   );
 }
+
+export const NarratedExercise = memo(UnmemoizedNarratedExercise);

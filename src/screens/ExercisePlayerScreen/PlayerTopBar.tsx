@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -16,7 +16,7 @@ export interface PlayerTopBarProps {
   onOpenPassage?: () => void;
 }
 
-export function PlayerTopBar({
+function UnmemoizedPlayerTopBar({
   exerciseIndex,
   decidedCount,
   exerciseCount,
@@ -60,6 +60,8 @@ export function PlayerTopBar({
     </View>
   );
 }
+
+export const PlayerTopBar = memo(UnmemoizedPlayerTopBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -9,7 +9,7 @@ const PIECE_COUNT = 60;
 /** A new array would recolour the pieces in flight. */
 const PIECE_COLORS = HUES.map(hue => hues[hue].base);
 
-function ConfettiView(): ReactElement | null {
+function UnmemoizedConfetti(): ReactElement | null {
   const {width} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [hasEnded, setHasEnded] = useState(false);
@@ -32,7 +32,7 @@ function ConfettiView(): ReactElement | null {
   );
 }
 
-export const Confetti = memo(ConfettiView);
+export const Confetti = memo(UnmemoizedConfetti);
 
 const styles = StyleSheet.create({
   overlay: {pointerEvents: 'none', overflow: 'hidden'},

@@ -36,7 +36,7 @@ interface LessonRowProps {
   onNextRowLayout: (y: number) => void;
 }
 
-function LessonRowView({
+function UnmemoizedLessonRow({
   lesson,
   hue,
   starCount,
@@ -113,7 +113,7 @@ function LessonRowView({
   );
 }
 
-export const LessonRow = memo(LessonRowView);
+export const LessonRow = memo(UnmemoizedLessonRow);
 
 const styles = StyleSheet.create({
   row: {justifyContent: 'center'},
