@@ -2,7 +2,7 @@ romanian: {title: Română, icon: open_book, hue: pink}
 math: {title: Matematică, icon: abacus, hue: blue}
 english: {title: Engleză, icon: flag_united_kingdom, hue: violet}
 science: {title: Științe, icon: microscope, hue: teal}
-history: {title: Istorie, icon: castle, hue: orange}
+history: {title: Istorie, icon: fortress, hue: orange}
 geography: {title: Geografie, icon: globe_showing_europe_africa, hue: green}
 civics: {title: Educație civică, icon: handshake, hue: red}
 personalDevelopment: {title: Eu și ceilalți, icon: seedling, hue: green}

@@ -19,7 +19,7 @@ import type {Hue} from '../domain/hue';
 import {useContent} from '../services/ContentContext';
 import type {LessonContent} from '../services/contentRepository';
 import {childStrings, introStrings} from '../strings/children';
-import {commonStrings} from '../strings/common';
+import {commonStrings, joinClitics} from '../strings/common';
 import {colors, hues, PLAIN_SURFACE} from '../theme/colors';
 import {COLUMN_MAXIMUM_WIDTH, radii, spacing} from '../theme/layout';
 import {Footer} from './layout/Footer';
@@ -160,7 +160,7 @@ function LessonIntro({
               role="heading"
               variant={isShort ? 'heading' : 'title'}
               align="center">
-              {lesson.title}
+              {joinClitics(lesson.title)}
             </AppText>
           </View>
           {illustration !== undefined && (

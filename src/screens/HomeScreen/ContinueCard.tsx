@@ -8,6 +8,7 @@ import {PressableCard} from '../../components/PressableCard';
 import {useWindowLayout} from '../../components/useWindowLayout';
 import type {LessonSummary} from '../../domain/content/pack';
 import {homeStrings} from '../../strings/children';
+import {joinClitics} from '../../strings/common';
 import {colors, getDarkSurface, getTintSurface, hues} from '../../theme/colors';
 import {radii} from '../../theme/layout';
 
@@ -49,7 +50,7 @@ export function ContinueCard({
           variant="heading"
           color={colors.textOnDark}
           style={styles.title}>
-          {lesson.title}
+          {joinClitics(lesson.title)}
         </AppText>
       </View>
       <View style={styles.playCircle}>

@@ -10,6 +10,7 @@ import type {SpokenText} from '../../domain/content/narration';
 import {getTitleLine, type LessonSummary} from '../../domain/content/pack';
 import type {Hue} from '../../domain/hue';
 import {subjectStrings} from '../../strings/children';
+import {joinClitics} from '../../strings/common';
 import {
   colors,
   getTintSurface,
@@ -87,7 +88,7 @@ function UnmemoizedLessonRow({
           <AppText
             variant="label"
             color={isOpen ? colors.text : colors.secondaryText}>
-            {lesson.title}
+            {joinClitics(lesson.title)}
           </AppText>
           {isOpen && (
             <View style={styles.stars}>
