@@ -49,8 +49,19 @@ function findContainer(element: Element, frame: Element): Element {
     : findContainer(parent, frame);
 }
 
+/** Leaves out the padding that text keeps for descenders and cancels with a negative margin. */
+function getLayoutRect(element: Element): DOMRect {
+  const {x, y, width, height} = element.getBoundingClientRect();
+  return new DOMRect(
+    x,
+    y,
+    width,
+    height + Math.min(0, parseFloat(getComputedStyle(element).marginBottom)),
+  );
+}
+
 function findClipping(element: Element, frame: Element): string[] {
-  const inner = element.getBoundingClientRect();
+  const inner = getLayoutRect(element);
   const container = findContainer(element, frame);
   const {left, top} = container.getBoundingClientRect();
   const overflow = Math.max(
@@ -88,7 +99,7 @@ function findSmallText(element: Element): string[] {
 }
 
 function findOverlaps(elements: Element[]): string[] {
-  const rects = elements.map(element => element.getBoundingClientRect());
+  const rects = elements.map(getLayoutRect);
   return rects.flatMap((first, firstIndex) =>
     rects.flatMap((second, secondIndex) => {
       const width =
