@@ -1,5 +1,4 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {colors} from '../../src/theme/colors';
 import {answerExercise, getLabel} from '../support/answerExercise';
 import {
   getFixtureAssistant,
