@@ -30,3 +30,7 @@ export async function playLesson(lessonId, scores = [], defaultScore = 1) {
 export function queryStat(name) {
   return screen.queryByRole('img', {name});
 }
+
+export function queryButton(name) {
+  return screen.queryByRole('button', {name});
+}
