@@ -32,11 +32,8 @@ export const INTERFACE_IMAGE_IDS = [
   'star',
   'trophy',
   'backhand_index_pointing_up',
-  'open_book',
   'wastebasket',
   'counterclockwise_arrows_button',
-  'school',
-  'bullseye',
 ] as const;
 
 const titleEntries = {title: v.string(), titleAudioId: v.string()};
