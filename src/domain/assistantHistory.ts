@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {calendarDateSchema} from './calendarDate';
 import {EXERCISE_TYPES} from './content/exercise';
 import {gradeSchema} from './grade';
 
@@ -8,7 +9,7 @@ export const assistantHistorySchema = v.object({
   demonstratedTypes: v.array(v.picklist(EXERCISE_TYPES)),
   /** The phrases played in the current round of each event, oldest first. */
   playedAudioIds: v.array(v.string()),
-  lastVisitDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  lastVisitDate: v.nullable(calendarDateSchema),
 });
 export type AssistantHistory = v.InferOutput<typeof assistantHistorySchema>;
 

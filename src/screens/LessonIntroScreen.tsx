@@ -16,6 +16,7 @@ import type {Illustration} from '../domain/content/exercise';
 import type {SpokenText} from '../domain/content/narration';
 import {getSubject, getTitleLine} from '../domain/content/pack';
 import type {Hue} from '../domain/hue';
+import {createIndexes} from '../domain/shuffle';
 import {useContent} from '../services/ContentContext';
 import type {LessonContent} from '../services/contentRepository';
 import {childStrings, introStrings} from '../strings/children';
@@ -64,7 +65,7 @@ function PageDots({
       role="img"
       aria-label={introStrings.formatCardPosition(index + 1, count)}
       style={styles.dots}>
-      {Array.from({length: count}, (_, dotIndex) => (
+      {createIndexes(count).map(dotIndex => (
         <View
           key={dotIndex}
           style={[

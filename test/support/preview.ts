@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {chromium} from 'playwright-core';
+import {findChromiumPath} from '../../tools/layout/findChromiumPath';
 import {FIXTURE_PACK_DIRECTORY} from './fixturePack';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
@@ -58,9 +59,7 @@ export async function startPreview(packDirectory = FIXTURE_PACK_DIRECTORY) {
   );
   const origin = await readServerOrigin(server);
   const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ??
-      execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim(),
+    executablePath: findChromiumPath(),
     args: ['--autoplay-policy=no-user-gesture-required'],
   });
   return {

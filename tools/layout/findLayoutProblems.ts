@@ -1,8 +1,8 @@
-import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 import {chromium} from 'playwright-core';
 import type {PreviewServer} from 'vite';
 import type {Unit} from '../../src/domain/content/pack';
+import {findChromiumPath} from './findChromiumPath';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 const PAGE_PATH = 'review/layoutCheck.html';
@@ -42,9 +42,7 @@ export async function findLayoutProblems(
   const server = await servePage(packDirectory, outputDirectory);
   try {
     const browser = await chromium.launch({
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim(),
+      executablePath: findChromiumPath(),
     });
     try {
       // Reduced motion puts every tile in its final position at once.

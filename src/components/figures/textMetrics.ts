@@ -1,3 +1,5 @@
+import {wrapWords} from '../wrapWords';
+
 /** Advance widths of the lesson font in em, approximated per character class. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[\siîjl.,:;!'|]/, 0.32],
@@ -35,17 +37,5 @@ export function isCalculation(text: string): boolean {
 
 /** Breaks `text` at spaces. A word above `maxLineLength` gets a line of its own. */
 export function wrapText(text: string, maxLineLength: number): string[] {
-  const lines: string[] = [];
-  for (const word of text.split(' ')) {
-    const lastIndex = lines.length - 1;
-    if (
-      lastIndex >= 0 &&
-      lines[lastIndex].length + word.length < maxLineLength
-    ) {
-      lines[lastIndex] += ` ${word}`;
-    } else {
-      lines.push(word);
-    }
-  }
-  return lines;
+  return wrapWords(text.split(' '), line => line.length <= maxLineLength);
 }

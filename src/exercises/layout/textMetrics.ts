@@ -1,3 +1,4 @@
+import {wrapWords} from '../../components/wrapWords';
 import {splitDisplayedWords} from '../../domain/content/narration';
 import {textVariants} from '../../theme/typography';
 import type {Size} from './geometry';
@@ -43,16 +44,10 @@ export function measureTextWidth(text: string, fontSize: number): number {
 }
 
 function wrapText(text: string, fontSize: number, width: number): string[] {
-  const lines: string[] = [];
-  for (const word of splitDisplayedWords(text)) {
-    const extendedLine = `${lines[lines.length - 1]} ${word}`;
-    if (lines.length > 0 && measureTextWidth(extendedLine, fontSize) <= width) {
-      lines[lines.length - 1] = extendedLine;
-    } else {
-      lines.push(word);
-    }
-  }
-  return lines;
+  return wrapWords(
+    splitDisplayedWords(text),
+    line => measureTextWidth(line, fontSize) <= width,
+  );
 }
 
 export function measureTextHeight(

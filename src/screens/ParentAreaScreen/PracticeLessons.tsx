@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Picture} from '../../components/Picture';
+import {getSubject} from '../../domain/content/pack';
 import {findPracticeLessons} from '../../domain/course';
 import type {Profile} from '../../domain/profile';
 import type {LessonResults} from '../../domain/progress';
@@ -43,7 +44,7 @@ export function PracticeLessons({
             <AppText variant="captionStrong">{lesson.title}</AppText>
             <AppText variant="caption" color={colors.secondaryText}>
               {[
-                catalog.subjects.find(({id}) => id === unit.subjectId)?.title,
+                getSubject(catalog, unit.subjectId).title,
                 parentAreaStrings.formatScore(lastScore),
               ].join(' · ')}
             </AppText>

@@ -1,0 +1,9 @@
+import {execFileSync} from 'node:child_process';
+
+/** Returns CHROMIUM_PATH, or else the `chromium` on PATH. */
+export function findChromiumPath(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim()
+  );
+}
